@@ -1,0 +1,14 @@
+const { defineConfig } = require('@playwright/test');
+const { launchOptions } = require('./scripts/chromium');
+const { PHONE } = require('./tests/support/browserApp');
+
+module.exports = defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { ...PHONE, actionTimeout: 15_000, launchOptions: launchOptions() },
+});

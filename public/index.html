@@ -1,0 +1,26 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="google" content="notranslate" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; background: #0d0d1a; }
+      #root { display: flex; }
+      textarea { field-sizing: content; scroll-margin-bottom: 64px; }
+      [role='dialog']:focus { outline: none; }
+      @media (prefers-reduced-motion: reduce) { * { animation: none !important; } }
+    </style>
+  </head>
+  <body>
+    <noscript>Diary Card needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
