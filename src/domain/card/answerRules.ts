@@ -1,0 +1,77 @@
+import { COUNT_MAX, RATING_MAX, USEFULNESS_MAX } from '../../lib/limits';
+import type { Answer, ItemKind, MedStatus } from '../../types/diary';
+
+export const UNANSWERED: Answer = { value: null, acted: null, count: null, medStatus: null };
+
+export function answerOf({ value, acted, count, medStatus }: Answer): Answer {
+  return { value, acted, count, medStatus };
+}
+
+export function sameAnswer(a: Answer, b: Answer): boolean {
+  return (
+    a.value === b.value && a.acted === b.acted && a.count === b.count && a.medStatus === b.medStatus
+  );
+}
+
+/** 0 and No are answers. */
+export function isAnswered(answer: Answer): boolean {
+  return !sameAnswer(answer, UNANSWERED);
+}
+
+export function ratingAnswer(value: number): Answer {
+  return { ...UNANSWERED, value };
+}
+
+export function skillAnswer(usefulness: number | null): Answer {
+  return { ...UNANSWERED, acted: true, value: usefulness };
+}
+
+export function medicationAnswer(medStatus: MedStatus): Answer {
+  return { ...UNANSWERED, medStatus };
+}
+
+/** A count that contradicts the new Yes or No is dropped. */
+export function withActed({ count }: Answer, acted: boolean): Answer {
+  return { ...UNANSWERED, acted, count: count !== null && count > 0 === acted ? count : null };
+}
+
+export function withCount({ acted }: Answer, count: number | null): Answer {
+  return { ...UNANSWERED, acted: count === null ? acted : count > 0, count };
+}
+
+/** Text that is no valid count gives no count, so "100" can never be stored as 10. */
+export function readCount(text: string): { count: number | null; problem: string | null } {
+  const digits = text.normalize('NFKC').trim();
+  if (digits === '') return { count: null, problem: null };
+  if (/^\d+$/.test(digits) && Number(digits) <= COUNT_MAX) {
+    return { count: Number(digits), problem: null };
+  }
+  return {
+    count: null,
+    problem: `Use a whole number from 0 to ${COUNT_MAX}. Until then, no count is kept.`,
+  };
+}
+
+/** What "Rest are 0" and "Rest are No" fill in. */
+export const QUIET_ANSWERS: Partial<Record<ItemKind, Answer>> = {
+  emotion: ratingAnswer(0),
+  urge: ratingAnswer(0),
+  target: withActed(UNANSWERED, false),
+};
+
+/** Whether the card's own controls could have produced this answer. */
+export function fitsKind(kind: ItemKind, answer: Answer): boolean {
+  if (!isAnswered(answer)) return true;
+  const { value, acted, medStatus } = answer;
+  switch (kind) {
+    case 'emotion':
+    case 'urge':
+      return value !== null && value <= RATING_MAX && sameAnswer(answer, ratingAnswer(value));
+    case 'target':
+      return acted !== null && sameAnswer(answer, withActed(answer, acted));
+    case 'skill':
+      return (value ?? 0) <= USEFULNESS_MAX && sameAnswer(answer, skillAnswer(value));
+    case 'medication':
+      return medStatus !== null && sameAnswer(answer, medicationAnswer(medStatus));
+  }
+}

@@ -1,0 +1,35 @@
+/** Finished HTML. Only the `html` tag makes one, so plain strings can never pass as markup. */
+export interface Markup {
+  readonly source: string;
+}
+type Content = Markup | string | number | false | null | Content[];
+
+const ESCAPES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  "'": '&#39;',
+};
+
+function render(content: Content | undefined): string {
+  if (typeof content === 'string') return content.replace(/[&<>"']/g, (sign) => ESCAPES[sign]!);
+  if (typeof content === 'number') return String(content);
+  if (!content) return '';
+  return Array.isArray(content) ? content.map(render).join('') : content.source;
+}
+
+/** A template tag that escapes every string put into it. */
+export function html(parts: TemplateStringsArray, ...contents: Content[]): Markup {
+  return { source: parts.reduce((done, part, index) => done + render(contents[index - 1]) + part) };
+}
+
+/** Keeps right-to-left text from reordering the dates and figures beside it. */
+export function typed(text: string): Markup {
+  return html`<bdi>${text}</bdi>`;
+}
+
+/** Text in full, with its line breaks. */
+export function passage(text: string): Markup {
+  return html`<div class="passage" dir="auto">${text}</div>`;
+}

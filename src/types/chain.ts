@@ -1,0 +1,18 @@
+import type { Chain, ChainLink } from './diary';
+
+export interface StoredChain extends Chain {
+  links: ChainLink[];
+}
+
+/** What the editor holds. It is also the stored shape of unsaved work: changing it needs a migration. */
+export interface ChainForm extends Omit<Chain, 'targetLabelSnapshot' | 'status' | 'updatedAt'> {
+  links: Pick<ChainLink, 'id' | 'text'>[];
+}
+
+export type ChainSummary = Pick<Chain, 'id' | 'title' | 'date' | 'targetLabelSnapshot' | 'status'>;
+
+export interface ChainListRow extends Omit<ChainSummary, 'status'> {
+  /** Null for a chain that was started but never saved. */
+  status: Chain['status'] | null;
+  hasUnsaved: boolean;
+}

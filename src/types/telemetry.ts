@@ -1,0 +1,40 @@
+export type ScreenName =
+  | 'Today'
+  | 'EditCard'
+  | 'DayList'
+  | 'DayDetail'
+  | 'ChainList'
+  | 'ChainEditor'
+  | 'ReportSummary'
+  | 'ReportPreview'
+  | 'SettingsList'
+  | 'Items'
+  | 'LockSetup';
+
+export type TimingName = 'startup' | 'report';
+
+export type ErrorCode =
+  | 'startup'
+  | 'crash'
+  | 'read'
+  | 'save'
+  | 'keepUnsaved'
+  | 'delete'
+  | 'print'
+  | 'share'
+  | 'billing'
+  | 'lockRead'
+  | 'lockWrite'
+  | 'biometrics'
+  | 'export'
+  | 'restore'
+  | 'erase'
+  | 'cleanUp'
+  | 'protection'
+  | 'crisisLink';
+
+/** No field is free text, so nothing from the diary can fit in an event. */
+export type TelemetryEvent =
+  | { type: 'screen'; name: ScreenName }
+  | { type: 'timing'; name: TimingName; milliseconds: number }
+  | { type: 'error'; code: ErrorCode };
