@@ -1,0 +1,33 @@
+import type { Item } from '../../types/diary';
+import type { Sql } from '../db/connection';
+import { insertRows, selectRows, type Table } from '../db/tables';
+
+const ITEMS: Table<Item> = {
+  name: 'items',
+  fields: [
+    'id',
+    'kind',
+    'label',
+    'scaleMax',
+    'isCustom',
+    'archived',
+    'sortOrder',
+    'createdAt',
+    'skillModule',
+  ],
+  flags: ['isCustom', 'archived'],
+};
+
+export function readItems(sql: Sql): Promise<Item[]> {
+  return selectRows(sql, ITEMS, 'ORDER BY kind, sort_order, id');
+}
+
+export function writeItems(sql: Sql, items: Item[]): Promise<void> {
+  return insertRows(
+    sql,
+    ITEMS,
+    items,
+    `ON CONFLICT (id) DO UPDATE SET
+       label = excluded.label, archived = excluded.archived, sort_order = excluded.sort_order`,
+  );
+}
