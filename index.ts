@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import { launch } from './src/store/startupStore';
+
+launch();
+registerRootComponent(App);

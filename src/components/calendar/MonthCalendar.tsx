@@ -1,0 +1,120 @@
+import { StyleSheet, View } from 'react-native';
+import type { DayMark } from '../../domain/history/historyRules';
+import { fullDate, monthName, shortWeekday } from '../../lib/dayLabels';
+import { daysIn, mondayOf, monthOf } from '../../lib/days';
+import { slicesOf } from '../../lib/lists';
+import { colors, radius } from '../../lib/theme';
+import type { Day } from '../../types/diary';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { layout } from '../ui/layout';
+import { MARKS } from '../ui/StatusBadge';
+import { Tap } from '../ui/Tap';
+
+/** Seven columns leave no room for the largest text. */
+const GRID_TEXT_SCALE_MAX = 1.5;
+
+interface Props {
+  /** Any day of the month to show. */
+  month: Day;
+  highlighted: Day | null;
+  earliest: Day | null;
+  latest: Day;
+  markOf?: (day: Day) => DayMark | null;
+  onMonthChange: (month: Day) => void;
+  onPick: (day: Day) => void;
+}
+
+export function MonthCalendar({
+  month,
+  highlighted,
+  earliest,
+  latest,
+  markOf,
+  onMonthChange,
+  onPick,
+}: Props) {
+  const { start, end } = monthOf(month);
+  const weeks = slicesOf(daysIn({ start: mondayOf(start), end }), 7);
+
+  function dayCell(day: Day | undefined, column: number) {
+    if (!day || day < start) return <View key={column} style={styles.cell} />;
+    const mark = markOf?.(day);
+    const isHighlighted = day === highlighted;
+    return (
+      <Tap
+        key={column}
+        aria-label={mark ? `${fullDate(day)}, ${MARKS[mark].word}` : fullDate(day)}
+        disabled={day > latest || (earliest !== null && day < earliest)}
+        onPress={() => onPick(day)}
+        style={[styles.cell, isHighlighted && styles.highlighted]}
+      >
+        <AppText
+          variant={isHighlighted ? 'row' : 'body'}
+          maxFontSizeMultiplier={GRID_TEXT_SCALE_MAX}
+        >
+          {Number(day.slice(-2))}
+        </AppText>
+        {markOf && (
+          <View style={styles.mark}>
+            {mark && <Icon name={MARKS[mark].icon} color={MARKS[mark].color} size={14} />}
+          </View>
+        )}
+      </Tap>
+    );
+  }
+
+  return (
+    <View>
+      <View style={layout.row}>
+        <IconButton
+          icon="chevron-left"
+          spokenName="Previous month"
+          disabled={earliest !== null && start <= earliest}
+          onPress={() => onMonthChange(monthOf(month, -1).start)}
+        />
+        <AppText variant="row" aria-live="polite" style={[layout.fill, layout.centredText]}>
+          {monthName(start)}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          spokenName="Next month"
+          disabled={end >= latest}
+          onPress={() => onMonthChange(monthOf(month, 1).start)}
+        />
+      </View>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((day) => (
+          <AppText
+            key={day}
+            variant="small"
+            color="faint"
+            maxFontSizeMultiplier={GRID_TEXT_SCALE_MAX}
+            style={[layout.fill, layout.centredText]}
+          >
+            {shortWeekday(day)[0]}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {Array.from({ length: 7 }, (_, column) => dayCell(week[column], column))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  highlighted: { borderColor: colors.accent, backgroundColor: colors.input },
+  mark: { height: 16 },
+});

@@ -1,0 +1,9 @@
+import { Button } from '../ui/Button';
+
+interface Props {
+  onPress: () => void;
+}
+
+export function CrisisButton({ onPress }: Props) {
+  return <Button look="link" color="aqua" icon="lifebuoy" title="Crisis help" onPress={onPress} />;
+}

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Heading } from '../ui/Heading';
+import { IconButton } from '../ui/IconButton';
+import { layout } from '../ui/layout';
+import { Message } from '../ui/Message';
+
+interface Props {
+  failure: string | null;
+  onCall: (number: string) => void;
+  onText: (number: string, message?: string) => void;
+  onClose: () => void;
+}
+
+export function CrisisResources({ failure, onCall, onText, onClose }: Props) {
+  return (
+    <>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Heading variant="sheetTitle">Help is available now</Heading>
+        </View>
+        <IconButton icon="close" spokenName="Close" onPress={onClose} />
+      </View>
+      <Message text={failure} />
+      <View style={layout.stack}>
+        <AppText variant="row">
+          If you are in immediate danger, call 911 or your local emergency services.
+        </AppText>
+        <Button icon="phone-outline" title="Call 911" onPress={() => onCall('911')} />
+      </View>
+      <View style={layout.stack}>
+        <View>
+          <AppText variant="row">988 Suicide & Crisis Lifeline (US)</AppText>
+          <AppText selectable color="secondary">
+            Call or text 988, at any hour.
+          </AppText>
+        </View>
+        <ButtonRow>
+          <Button
+            look="primary"
+            icon="phone-outline"
+            title="Call 988"
+            onPress={() => onCall('988')}
+          />
+          <Button icon="message-text-outline" title="Text 988" onPress={() => onText('988')} />
+        </ButtonRow>
+      </View>
+      <View style={layout.stack}>
+        <View>
+          <AppText variant="row">Crisis Text Line (US)</AppText>
+          <AppText selectable color="secondary">
+            Send the word HOME to 741741.
+          </AppText>
+        </View>
+        <Button
+          icon="message-text-outline"
+          title="Text HOME to 741741"
+          onPress={() => onText('741741', 'HOME')}
+        />
+      </View>
+      <AppText variant="small" color="secondary">
+        Nobody monitors this diary. Calls and texts need phone service.
+      </AppText>
+    </>
+  );
+}

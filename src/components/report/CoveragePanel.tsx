@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { wordCoverage } from '../../domain/report/figureWording';
+import { rangeWithYear } from '../../lib/dayLabels';
+import type { Report } from '../../types/report';
+import { AppText } from '../ui/AppText';
+import { layout } from '../ui/layout';
+import { Panel } from '../ui/Panel';
+
+interface Props {
+  report: Report;
+}
+
+export function CoveragePanel({ report: { current, previous, coverageNote } }: Props) {
+  const drafts = current.draftDays.length;
+  const counts = [
+    [current.logged, 'logged'],
+    [current.missingDays.length, 'missing'],
+    [drafts, drafts === 1 ? 'draft' : 'drafts'],
+  ] as const;
+  return (
+    <Panel>
+      <AppText variant="row">{rangeWithYear(current)}</AppText>
+      <View style={layout.wrap}>
+        {counts.map(([count, word]) => (
+          <AppText key={word} color="secondary" style={styles.count}>
+            <AppText variant="title" style={styles.number}>
+              {count}
+            </AppText>{' '}
+            {word}
+          </AppText>
+        ))}
+      </View>
+      <AppText variant="small" color="secondary">
+        Previous period, {rangeWithYear(previous)}: {wordCoverage(previous)}. {coverageNote}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexGrow: 1, lineHeight: 32 },
+  number: { lineHeight: 32 },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { colors, radius, space } from '../../lib/theme';
+import { Heading } from './Heading';
+import { ModalContent } from './ModalContent';
+import { Overlay } from './Overlay';
+
+interface Props {
+  title: string;
+  /** Without it the dialog cannot be closed. */
+  onDismiss?: () => void;
+  /** Keeps the dialog above the keyboard, and a stray tap from dropping what was typed. */
+  hasInput?: boolean;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function AppDialog({ title, onDismiss, hasInput = false, children }: Props) {
+  return (
+    <Overlay>
+      <Dialog
+        visible
+        dismissable={Boolean(onDismiss) && !hasInput}
+        dismissableBackButton={Boolean(onDismiss)}
+        onDismiss={onDismiss}
+        style={[styles.dialog, hasInput && styles.atTop]}
+      >
+        <ModalContent name={title} onDismiss={onDismiss} style={styles.frame}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <Heading variant="sheetTitle">{title}</Heading>
+            {children}
+          </ScrollView>
+        </ModalContent>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 440,
+    maxHeight: '92%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+  },
+  atTop: { position: 'absolute', top: space.gutter },
+  frame: { flexShrink: 1, marginTop: 0 },
+  content: { padding: space.gutter, gap: space.lg },
+});

@@ -1,0 +1,23 @@
+import type { ColorName } from '../../lib/theme';
+import { AppText } from './AppText';
+
+const LEVELS = { title: 1, sheetTitle: 2, section: 2 } as const;
+
+interface Props {
+  children: string;
+  variant?: keyof typeof LEVELS;
+  color?: ColorName;
+}
+
+export function Heading({ children, variant = 'section', color }: Props) {
+  return (
+    <AppText
+      role="heading"
+      aria-level={LEVELS[variant]}
+      variant={variant}
+      color={color ?? (variant === 'section' ? 'secondary' : 'text')}
+    >
+      {children}
+    </AppText>
+  );
+}

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { TOUCH_SIZE } from '../../lib/theme';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+
+interface Props {
+  icon: IconName;
+  spokenName: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, spokenName, onPress, disabled }: Props) {
+  return (
+    <Tap
+      aria-label={spokenName}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.button}
+    >
+      <Icon name={icon} color="text" size={24} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: TOUCH_SIZE, alignItems: 'center' },
+});

@@ -1,0 +1,29 @@
+import type { KeyboardEvent, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { holdFocus } from './keyboardAccess';
+
+interface Props {
+  name: string;
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The inside of a dialog or sheet: named, focused, and closed by Escape. */
+export function ModalContent({ name, onDismiss, style, children }: Props) {
+  const closeOnEscape = { onKeyUp: ({ key }: KeyboardEvent) => key === 'Escape' && onDismiss?.() };
+  return (
+    <View
+      ref={holdFocus}
+      role="dialog"
+      aria-modal
+      aria-label={name}
+      tabIndex={-1}
+      onAccessibilityEscape={onDismiss}
+      style={style}
+      {...closeOnEscape}
+    >
+      {children}
+    </View>
+  );
+}

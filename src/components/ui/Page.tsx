@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../../lib/theme';
+import { FormScroll } from './FormScroll';
+import { layout } from './layout';
+
+interface Props {
+  /** These two stay in place while the content scrolls. */
+  top?: ReactNode;
+  bottom?: ReactNode;
+  /** False when the content is a list or a document that scrolls itself. */
+  scrolls?: boolean;
+  /** True when no tab bar keeps the page clear of the home bar. */
+  standsAlone?: boolean;
+  children: ReactNode;
+}
+
+export function Page({ top, bottom, scrolls = true, standsAlone = false, children }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.page,
+        { paddingTop: insets.top, paddingBottom: standsAlone ? insets.bottom : 0 },
+      ]}
+    >
+      {top && (
+        <View style={styles.top}>
+          <View style={[layout.column, layout.spread]}>{top}</View>
+        </View>
+      )}
+      {scrolls ? (
+        <FormScroll
+          style={layout.fill}
+          contentContainerStyle={[layout.column, styles.content]}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </FormScroll>
+      ) : (
+        children
+      )}
+      {bottom && (
+        <View style={styles.bottom}>
+          <View style={[layout.column, layout.tight]}>{bottom}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  top: { borderBottomWidth: 1, borderColor: colors.border },
+  content: { flexGrow: 1, paddingVertical: space.gutter, gap: space.xl },
+  bottom: { borderTopWidth: 1, borderColor: colors.border, paddingVertical: space.sm },
+});

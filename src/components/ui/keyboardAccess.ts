@@ -1,0 +1,14 @@
+// Hardware-keyboard behaviour that the browser needs spelled out. Phones supply their own.
+
+export function choiceKeyProps(_isTabStop: boolean): object {
+  return {};
+}
+
+export function unreachableProps(_isUnreachable: boolean): object {
+  return {};
+}
+
+/** Moves the focus into an overlay. Call the result to give it back. */
+export function holdFocus(_overlay: unknown): () => void {
+  return () => {};
+}

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useClockStore } from '../store/clockStore';
+import { useLockStore } from '../store/lockStore';
+import { usePreferencesStore } from '../store/preferencesStore';
+import { useTodayTabStore } from '../store/todayTabStore';
+
+const CLOCK_CHECK_MS = 10_000;
+
+/** Keeps the current day and the lock in step with the device. */
+export function useAppLifecycle(): void {
+  const hasLock = usePreferencesStore((state) => state.lockMode !== 'none');
+
+  useEffect(() => {
+    const { tick } = useClockStore.getState();
+    const timer = setInterval(tick, CLOCK_CHECK_MS);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      useLockStore.getState().noteAppState(appState);
+      if (appState !== 'active') return;
+      tick();
+      useTodayTabStore.getState().releaseCarriedOver();
+    });
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!hasLock) return;
+    const { protectScreen } = useLockStore.getState();
+    void protectScreen(true);
+    return () => void protectScreen(false);
+  }, [hasLock]);
+}

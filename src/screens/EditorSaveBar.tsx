@@ -1,0 +1,28 @@
+import { useShallow } from 'zustand/react/shallow';
+import { SaveBar } from '../components/ui/SaveBar';
+import type { EditorStore } from '../store/createEditorStore';
+
+interface Props<Form, Stored> {
+  store: EditorStore<Form, Stored>;
+  formKey: string;
+}
+
+export function EditorSaveBar<Form, Stored>({ store: useEditor, formKey }: Props<Form, Stored>) {
+  const { save, discard, ...state } = useEditor(
+    useShallow(({ open: { [formKey]: editing }, save, discard }) => ({
+      isDirty: editing?.isDirty ?? false,
+      isSaved:
+        editing !== undefined && editing.wasSaved && !editing.isDirty && editing.savesPending === 0,
+      failure: editing?.failure ?? null,
+      save,
+      discard,
+    })),
+  );
+  return (
+    <SaveBar
+      {...state}
+      onSave={(status) => save(formKey, status)}
+      onDiscard={() => discard(formKey)}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { DisclaimerText } from '../../components/settings/DisclaimerText';
+import { Button } from '../../components/ui/Button';
+import { usePreferencesStore } from '../../store/preferencesStore';
+import { GatePage } from './GatePage';
+
+export function DisclaimerScreen() {
+  const accept = usePreferencesStore((state) => state.acceptDisclaimer);
+  return (
+    <GatePage
+      title="Diary Card"
+      subtitle="A private DBT diary card for each day, and a report to bring to your therapist."
+      action={<Button look="primary" title="I understand" onPress={accept} />}
+    >
+      <DisclaimerText />
+    </GatePage>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { ListRow } from '../../components/ui/ListRow';
+import { Section } from '../../components/ui/Section';
+import { useLockStore } from '../../store/lockStore';
+import { usePreferencesStore } from '../../store/preferencesStore';
+import { LOCK_TITLES, type LockIntent } from './LockSetupScreen';
+
+export function LockSection() {
+  const navigation = useNavigation();
+  const lockMode = usePreferencesStore((state) => state.lockMode);
+  const canUseBiometrics = useLockStore((state) => state.canUseBiometrics);
+  useEffect(() => void useLockStore.getState().checkBiometrics(), []);
+
+  const row = (intent: LockIntent) => (
+    <ListRow
+      title={LOCK_TITLES[intent]}
+      onPress={() => navigation.navigate('LockSetup', { intent })}
+    />
+  );
+  if (lockMode === 'none') {
+    return (
+      <Section title="Lock" hint="Off. Anyone who opens the app can read the diary.">
+        {row('set')}
+      </Section>
+    );
+  }
+  return (
+    <Section title="Lock" hint="On. It locks at launch and after a minute away.">
+      {row('change')}
+      {lockMode === 'pinBiometric' ? row('biometricsOff') : canUseBiometrics && row('biometricsOn')}
+      {row('remove')}
+    </Section>
+  );
+}

@@ -1,0 +1,109 @@
+import { create } from 'zustand';
+import { withDatabase, type Sql } from '../data/db/connection';
+import { readDayCards, readEntries, readLoggedSpan } from '../data/repositories/cardRepository';
+import { readChainsIn } from '../data/repositories/chainRepository';
+import { mayReportOnAnyRange } from '../domain/access/accessRules';
+import { buildReport } from '../domain/report/buildReport';
+import {
+  previousRange,
+  rangeFor,
+  rangeProblem,
+  type RangePreset,
+} from '../domain/report/rangeRules';
+import { printDocument, shareDocument } from '../services/print/printService';
+import type { Day, DayRange } from '../types/diary';
+import type { DocumentOptions, Report, ReportDocument } from '../types/report';
+import { attempt } from './attempt';
+import { useItemStore } from './itemStore';
+import { currentAccess, useProStore } from './proStore';
+import { startTiming } from './usage';
+
+interface ReportState {
+  preset: RangePreset;
+  /** As typed. */
+  custom: DayRange;
+  options: DocumentOptions;
+  report: Report | null;
+  /** While true, `report` may be out of date and must not be printed. */
+  isReading: boolean;
+  readFailure: string | null;
+  isSending: boolean;
+  sendFailure: string | null;
+  choosePreset: (preset: RangePreset) => void;
+  editCustom: (changes: Partial<DayRange>) => void;
+  setOptions: (changes: Partial<DocumentOptions>) => void;
+  refresh: () => Promise<void>;
+  send: (how: 'print' | 'share', document: ReportDocument) => Promise<void>;
+}
+
+async function readReport(sql: Sql, range: DayRange, today: Day): Promise<Report> {
+  const bothPeriods = { start: previousRange(range).start, end: range.end };
+  return buildReport({
+    range,
+    today,
+    items: useItemStore.getState().items,
+    firstDay: (await readLoggedSpan(sql))?.start ?? null,
+    dayCards: await readDayCards(sql, bothPeriods),
+    entries: await readEntries(sql, bothPeriods),
+    chains: await readChainsIn(sql, range),
+  });
+}
+
+let latestRead = 0;
+
+export const useReportStore = create<ReportState>()((set, get) => {
+  /** Each new report starts without chains. */
+  function startReport(changes: Partial<ReportState>) {
+    set({ ...changes, report: null, options: { ...get().options, includeChains: false } });
+    void get().refresh();
+  }
+
+  return {
+    preset: 'week',
+    custom: { start: '', end: '' },
+    options: { name: '', topic: '', includeNotes: true, includeChains: false },
+    report: null,
+    isReading: false,
+    readFailure: null,
+    isSending: false,
+    sendFailure: null,
+
+    choosePreset(preset) {
+      const access = currentAccess();
+      if (preset === get().preset) return;
+      if (preset !== 'week' && !mayReportOnAnyRange(access)) {
+        return void useProStore.getState().offer('reports');
+      }
+      // A custom range starts from the one on screen.
+      startReport({ preset, custom: rangeFor(get().preset, get().custom, access.today) });
+    },
+    editCustom: (changes) => startReport({ custom: { ...get().custom, ...changes } }),
+    setOptions: (changes) => set({ options: { ...get().options, ...changes } }),
+
+    async refresh() {
+      const thisRead = ++latestRead;
+      const access = currentAccess();
+      const preset = mayReportOnAnyRange(access) ? get().preset : 'week';
+      const range = rangeFor(preset, get().custom, access.today);
+      if (rangeProblem(range, access.today)) return set({ report: null, isReading: false });
+
+      set({ preset, isReading: true, readFailure: null, sendFailure: null });
+      const stopTiming = startTiming('report');
+      let report: Report | null = null;
+      const readFailure = await attempt('read', async () => {
+        report = await withDatabase((sql) => readReport(sql, range, access.today));
+      });
+      stopTiming();
+      if (thisRead === latestRead) set({ report, readFailure, isReading: false });
+    },
+
+    async send(how, document) {
+      if (get().isSending) return;
+      set({ isSending: true, sendFailure: null });
+      const sendFailure = await attempt(how, () =>
+        how === 'print' ? printDocument(document) : shareDocument(document),
+      );
+      set({ isSending: false, sendFailure });
+    },
+  };
+});
