@@ -38,7 +38,7 @@ const zones = [
 const NO_CLOCK = 'The rules take today, now and ids as arguments.';
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', 'build', 'android', 'ios', 'test-results'] },
   expo,
   {
     files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
   type NavigationState,
 } from '@react-navigation/native';
@@ -14,6 +15,7 @@ import { useReportStore } from '../store/reportStore';
 import { recordScreen } from '../store/usage';
 import type { ScreenName } from '../types/telemetry';
 import type { TabRoutes } from './routes';
+import { TabScene } from './TabScene';
 import { ChainsStack, HistoryStack, ReportsStack, SettingsStack } from './TabStacks';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -52,6 +54,15 @@ export function DiaryTabs({ readPlace, onMove }: Props) {
   // The name alone: a route's parameters hold dates and ids.
   const noteScreen = () => recordScreen(container.getCurrentRoute()?.name as ScreenName);
 
+  // By hand, because popToTopOnBlur misses a stack that was restored after the lock.
+  function leave(tab: keyof TabRoutes) {
+    const stack = container.getRootState()?.routes.find((route) => route.name === tab)?.state;
+    // A chain is often written with a look at History in between, so its editor stays open.
+    if (stack?.index && tab !== 'Chains')
+      container.dispatch({ ...StackActions.popToTop(), target: stack.key });
+    if (tab === 'Reports') useReportStore.getState().setOptions({ includeChains: false });
+  }
+
   return (
     <NavigationContainer
       ref={container}
@@ -65,9 +76,11 @@ export function DiaryTabs({ readPlace, onMove }: Props) {
       }}
     >
       <Tabs.Navigator
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        screenListeners={({ route }) => ({ blur: () => leave(route.name) })}
         screenOptions={({ route: { name } }) => ({
           headerShown: false,
-          popToTopOnBlur: name !== 'Chains',
+
           tabBarAccessibilityLabel: name,
           tabBarInactiveTintColor: colors.faint,
           tabBarLabelPosition: 'below-icon',
@@ -86,11 +99,7 @@ export function DiaryTabs({ readPlace, onMove }: Props) {
         <Tabs.Screen name="Today" component={TodayScreen} />
         <Tabs.Screen name="History" getComponent={() => HistoryStack} />
         <Tabs.Screen name="Chains" getComponent={() => ChainsStack} />
-        <Tabs.Screen
-          name="Reports"
-          getComponent={() => ReportsStack}
-          listeners={{ blur: () => useReportStore.getState().setOptions({ includeChains: false }) }}
-        />
+        <Tabs.Screen name="Reports" getComponent={() => ReportsStack} />
         <Tabs.Screen name="Settings" getComponent={() => SettingsStack} />
       </Tabs.Navigator>
     </NavigationContainer>

@@ -41,12 +41,14 @@ export const useHistoryStore = create<HistoryState>()((set, get) => {
     month: null,
     failure: null,
 
-    refresh: () =>
-      read(async (sql) => {
+    refresh() {
+      set({ failure: null });
+      return read(async (sql) => {
         // As many rows as before, so that coming back from a day keeps the place in the list.
         const days = await readListed(sql, ALL_DAYS, Math.max(PAGE_SIZE, get().days?.length ?? 0));
-        set({ days, loggedSpan: await readLoggedSpan(sql), failure: null });
-      }),
+        set({ days, loggedSpan: await readLoggedSpan(sql) });
+      });
+    },
 
     readOlder: () =>
       read(async (sql) => {

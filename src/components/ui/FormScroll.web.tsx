@@ -1,3 +1,8 @@
-// The browser keeps the cursor in view by itself.
+import { ScrollView, type ScrollViewProps } from 'react-native';
+
 export { Fragment as KeyboardRoot } from 'react';
-export { ScrollView as FormScroll } from 'react-native';
+
+/** The browser keeps the cursor in view by itself. The tab stop lets keys scroll a page with no controls. */
+export function FormScroll(props: ScrollViewProps) {
+  return <ScrollView tabIndex={0} {...props} />;
+}

@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { holdFocus } from './keyboardAccess';
 
@@ -11,10 +11,12 @@ interface Props {
 
 /** The inside of a dialog or sheet: named, focused, and closed by Escape. */
 export function ModalContent({ name, onDismiss, style, children }: Props) {
+  const frame = useRef<View>(null);
+  useLayoutEffect(() => holdFocus(frame.current), []);
   const closeOnEscape = { onKeyUp: ({ key }: KeyboardEvent) => key === 'Escape' && onDismiss?.() };
   return (
     <View
-      ref={holdFocus}
+      ref={frame}
       role="dialog"
       aria-modal
       aria-label={name}

@@ -1,5 +1,7 @@
 // Hardware-keyboard behaviour that the browser needs spelled out. Phones supply their own.
 
+export const HIDDEN_FROM_KEYBOARD: object = {};
+
 export function choiceKeyProps(_isTabStop: boolean): object {
   return {};
 }

@@ -1,5 +1,7 @@
 import type { KeyboardEvent } from 'react';
 
+export const HIDDEN_FROM_KEYBOARD: object = { visibility: 'hidden' };
+
 const ARROW_STEPS: Record<string, number> = {
   ArrowRight: 1,
   ArrowDown: 1,

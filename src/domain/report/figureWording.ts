@@ -34,7 +34,7 @@ export function wordHighest({ highest, highestOn }: RatingFigures): string {
 }
 
 export function wordActedOn({ yesOn, total, atLeast }: TargetFigures): string {
-  return `${dayList(yesOn)} (${atLeast ? 'at least ' : ''}${counted(total, 'time')})`;
+  return `${dayList(yesOn)} (total ${atLeast ? 'at least ' : ''}${total})`;
 }
 
 function ratingPhrase(figures: RatingFigures): Phrase {
@@ -70,7 +70,7 @@ function deltaPhrase(figures: ItemFigures): Phrase {
   const { countDelta } = figures;
   return {
     lead: countDelta === null ? NO_FIGURE : signOf(countDelta) + Math.abs(countDelta),
-    detail: figures.kind === 'skill' ? `usefulness ${figures.averageDelta ?? NO_FIGURE}` : '',
+    detail: figures.kind === 'skill' ? `(usefulness ${figures.averageDelta ?? NO_FIGURE})` : '',
   };
 }
 

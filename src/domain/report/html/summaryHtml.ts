@@ -28,7 +28,7 @@ const COLUMNS: Record<ItemKind, Columns> = {
   emotion: RATING_COLUMNS,
   target: COUNT_COLUMNS,
   medication: COUNT_COLUMNS,
-  skill: { title: 0.2, lead: 0.085, detail: 0.23, delta: 0.17 },
+  skill: { title: 0.19, lead: 0.085, detail: 0.23, delta: 0.18 },
 };
 
 function periodLine(title: string, coverage: Coverage): Markup {

@@ -1,0 +1,1 @@
+require('../journeys/card')(require('../support/browserTest').appTest);

@@ -1,0 +1,1 @@
+require('../journeys/acceptance')(require('../support/nativeApp').appTest);

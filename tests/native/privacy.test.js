@@ -1,0 +1,1 @@
+require('../journeys/privacy')(require('../support/nativeApp').appTest);

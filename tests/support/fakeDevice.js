@@ -1,0 +1,105 @@
+// The phone, as the Jest tests see it: real SQL (sql.js), real crypto (node:crypto), and plain
+// objects for the keychain, files and system dialogs. It outlives a relaunch of the app.
+const initSqlJs = require('sql.js');
+
+const device = {
+  SQL: null,
+
+  async reset() {
+    this.SQL ??= await initSqlJs();
+    this.database?.close();
+    Object.assign(this, {
+      database: new this.SQL.Database(),
+      launches: 0,
+      statements: [],
+      /** Called with each SQL statement before it runs. It may throw, or return a delay. */
+      beforeSql: null,
+      /** Names of the device calls that fail. */
+      broken: new Set(),
+      /** What an injected failure says. Real errors can quote user data. */
+      failureText: 'Injected failure',
+      calls: [],
+      secrets: new Map(),
+      files: new Map(),
+      shared: [],
+      printed: [],
+      picked: null,
+      printError: null,
+      biometrics: { enrolled: true, passes: false },
+    });
+  },
+
+  call(name, ...args) {
+    this.calls.push({ name, args });
+    if (this.broken.has(name)) throw new Error(this.failureText);
+  },
+
+  callsTo(name) {
+    return this.calls.filter((call) => call.name === name).map((call) => call.args);
+  },
+
+  /** Makes the next statement that matches fail, once. */
+  failSql(pattern, message = this.failureText) {
+    this.beforeSql = (source) => {
+      if (!pattern.test(source)) return;
+      this.beforeSql = null;
+      throw new Error(message);
+    };
+  },
+
+  query(source, params = []) {
+    const statement = this.database.prepare(source, params);
+    try {
+      const rows = [];
+      while (statement.step()) rows.push(statement.getAsObject());
+      return rows;
+    } finally {
+      statement.free();
+    }
+  },
+
+  /** Every row of every table, for "nothing changed" checks. */
+  dump() {
+    const tables = this.query("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name");
+    return Object.fromEntries([
+      ...tables.map(({ name }) => [name, this.query(`SELECT * FROM ${name}`)]),
+      ['version', this.query('PRAGMA user_version')],
+    ]);
+  },
+
+  /** The file's bytes. sql.js reopens the connection to get them, as a relaunch would. */
+  databaseBytes() {
+    return Buffer.from(this.database.export());
+  },
+
+  killApp() {
+    this.launches += 1;
+    this.databaseBytes();
+  },
+};
+
+function connect() {
+  const launch = device.launches;
+  async function run(source, action) {
+    device.statements.push(source);
+    await device.beforeSql?.(source);
+    // A killed app's pending work never finishes.
+    return launch === device.launches ? action() : new Promise(() => {});
+  }
+  return {
+    execAsync: (source) => run(source, () => void device.database.exec(source)),
+    runAsync: (source, params) => run(source, () => void device.query(source, params)),
+    getAllAsync: (source, params) => run(source, () => device.query(source, params)),
+    getFirstAsync: (source, params) => run(source, () => device.query(source, params)[0] ?? null),
+    async isInTransactionAsync() {
+      try {
+        device.database.exec('BEGIN; ROLLBACK');
+        return false;
+      } catch {
+        return true;
+      }
+    },
+  };
+}
+
+module.exports = { device, connect };
