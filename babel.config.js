@@ -2,7 +2,8 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
-    // Bundles only the Paper components that are imported.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    // Loads only the Paper components that are imported.
+    plugins: ['react-native-paper/babel'],
+    env: { test: { plugins: ['dynamic-import-node'] } },
   };
 };

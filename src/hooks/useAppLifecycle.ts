@@ -14,12 +14,15 @@ export function useAppLifecycle(): void {
   useEffect(() => {
     const { tick } = useClockStore.getState();
     const timer = setInterval(tick, CLOCK_CHECK_MS);
-    const subscription = AppState.addEventListener('change', (appState) => {
+    function follow(appState: string) {
       useLockStore.getState().noteAppState(appState);
       if (appState !== 'active') return;
       tick();
       useTodayTabStore.getState().releaseCarriedOver();
-    });
+    }
+    const subscription = AppState.addEventListener('change', follow);
+    // Android can rebuild the screens while the stores live on, and announce the return before now.
+    if (AppState.currentState === 'active' && !useLockStore.getState().isInFront) follow('active');
     return () => {
       clearInterval(timer);
       subscription.remove();

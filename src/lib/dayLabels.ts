@@ -1,30 +1,25 @@
 import type { Day, DayRange } from '../types/diary';
 import { toUtcDate } from './days';
 
-// A long report prints the same few dates thousands of times, and Intl is slow on phones.
-function labeller(options: Intl.DateTimeFormatOptions): (day: Day) => string {
-  const labels = new Map<Day, string>();
-  let formatter: Intl.DateTimeFormat | undefined;
-  return (day) => {
-    formatter ??= new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' });
-    const label = labels.get(day) ?? formatter.format(toUtcDate(day));
-    labels.set(day, label);
-    return label;
-  };
-}
+// The app is in English only, and Intl is slow to start in a browser and slow to run on a phone.
+const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 
-export const weekdayName = labeller({ weekday: 'long' });
-export const shortWeekday = labeller({ weekday: 'short' });
-export const monthAndDay = labeller({ month: 'short', day: 'numeric' });
-export const shortDate = labeller({ weekday: 'short', month: 'short', day: 'numeric' });
-export const dateWithYear = labeller({ month: 'short', day: 'numeric', year: 'numeric' });
-export const fullDate = labeller({
-  weekday: 'long',
-  month: 'long',
-  day: 'numeric',
-  year: 'numeric',
-});
-export const monthName = labeller({ month: 'long', year: 'numeric' });
+const year = (day: Day) => day.slice(0, 4);
+const month = (day: Day) => MONTHS[Number(day.slice(5, 7)) - 1]!;
+
+export const dayNumber = (day: Day) => Number(day.slice(8));
+export const weekdayName = (day: Day) => WEEKDAYS[toUtcDate(day).getUTCDay()]!;
+export const shortWeekday = (day: Day) => weekdayName(day).slice(0, 3);
+export const monthAndDay = (day: Day) => `${month(day).slice(0, 3)} ${dayNumber(day)}`;
+export const shortDate = (day: Day) => `${shortWeekday(day)}, ${monthAndDay(day)}`;
+export const dateWithYear = (day: Day) => `${monthAndDay(day)}, ${year(day)}`;
+export const monthName = (day: Day) => `${month(day)} ${year(day)}`;
+export const fullDate = (day: Day) =>
+  `${weekdayName(day)}, ${month(day)} ${dayNumber(day)}, ${year(day)}`;
 
 export function shortRange({ start, end }: DayRange): string {
   return start === end ? monthAndDay(start) : `${monthAndDay(start)} – ${monthAndDay(end)}`;
@@ -32,7 +27,7 @@ export function shortRange({ start, end }: DayRange): string {
 
 export function rangeWithYear({ start, end }: DayRange): string {
   if (start === end) return dateWithYear(end);
-  const isOneYear = start.slice(0, 4) === end.slice(0, 4);
+  const isOneYear = year(start) === year(end);
   return `${isOneYear ? monthAndDay(start) : dateWithYear(start)} – ${dateWithYear(end)}`;
 }
 
@@ -40,6 +35,6 @@ export function rangeWithYear({ start, end }: DayRange): string {
 export function dayList(days: Day[]): string {
   const isSameMonth = (day: Day, index: number) => days[index - 1]?.slice(0, 7) === day.slice(0, 7);
   return days
-    .map((day, index) => (isSameMonth(day, index) ? Number(day.slice(8)) : monthAndDay(day)))
+    .map((day, index) => (isSameMonth(day, index) ? dayNumber(day) : monthAndDay(day)))
     .join(', ');
 }

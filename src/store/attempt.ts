@@ -5,6 +5,7 @@ import type { ErrorCode } from '../types/telemetry';
 const FAILURE_WORDS: Record<ErrorCode, string> = {
   startup: 'The diary’s storage could not be opened or updated. Nothing in it was changed.',
   crash: 'The app hit an unexpected error.',
+  load: 'Part of the app did not load. Check the connection and reload. Your diary is not affected.',
   read: 'The diary could not be read just now. Nothing was changed.',
   save: 'Could not save to this device. What you entered is still here.',
   keepUnsaved: 'Your unsaved changes could not be stored. Save before you close the app.',

@@ -1,24 +1,20 @@
 import { create } from 'zustand';
 import { withDatabase } from '../data/db/connection';
 import { readDiary } from '../data/repositories/diaryRepository';
-import {
-  envelopeIn,
-  readBackupJson,
-  validateBackup,
-  type BackupJson,
-} from '../domain/backup/backupReading';
+import type { BackupJson } from '../domain/backup/backupReading';
 import { checkBackupSize } from '../domain/backup/backupRefusals';
 import { backupBytes, backupFileName, describeBackup } from '../domain/backup/backupRules';
 import { sealBackup, unsealBackup } from '../services/crypto/backupCipher';
 import { currentInstant } from '../services/device/clockService';
 import { pickFile, shareBackupFile } from '../services/files/fileService';
-import type { Backup, OnProgress, PickedFile, SealedBackup } from '../types/backup';
+import type { Backup, OnProgress, SealedBackup } from '../types/backup';
+import type { PickedFile } from '../types/files';
 import type { ErrorCode } from '../types/telemetry';
 import { attempt } from './attempt';
 import { useClockStore } from './clockStore';
-import { untilUnlocked } from './lockStore';
 import { usePreferencesStore } from './preferencesStore';
 import { replaceDiary } from './replaceDiary';
+import { systemSheetGuard } from './systemSheetGuard';
 
 /** The step lives here, not in a screen, so that a flow resumes after the lock. */
 export type BackupStep =
@@ -40,9 +36,12 @@ interface BackupState {
 
 const IDLE = { name: 'idle' } as const;
 
+export const loadBackupReading = () => import('../domain/backup/backupReading');
+
 async function jsonIn(file: PickedFile): Promise<BackupJson> {
   try {
     checkBackupSize(file.size);
+    const { readBackupJson } = await loadBackupReading();
     return readBackupJson(await file.read());
   } finally {
     file.release();
@@ -72,6 +71,7 @@ export const useBackupStore = create<BackupState>()((set, get) => {
   }
 
   async function confirmationFor(json: BackupJson): Promise<BackupStep> {
+    const { validateBackup } = await loadBackupReading();
     return {
       name: 'confirm',
       backup: await validateBackup(json, showAndPause('Checking the backup')),
@@ -86,6 +86,7 @@ export const useBackupStore = create<BackupState>()((set, get) => {
 
     exportBackup: (passphrase) =>
       run('export', 'Reading the diary', async () => {
+        const open = systemSheetGuard();
         const backup: Backup = {
           schemaVersion: 1,
           exportedAt: currentInstant(),
@@ -96,8 +97,7 @@ export const useBackupStore = create<BackupState>()((set, get) => {
         if (passphrase !== null)
           bytes = backupBytes(await sealBackup(bytes, passphrase, showTask('Encrypting')));
         checkBackupSize(bytes.length);
-        await untilUnlocked();
-        await shareBackupFile(backupFileName(useClockStore.getState().today), bytes);
+        await open(() => shareBackupFile(backupFileName(useClockStore.getState().today), bytes));
         // The share sheet reports a cancel as a success, so this never says "saved".
         set({
           result: `Backup made: ${describeBackup(backup)}. Check that it reached the place you chose.`,
@@ -110,7 +110,7 @@ export const useBackupStore = create<BackupState>()((set, get) => {
         const file = await pickFile();
         if (!file) return IDLE;
         const json = await jsonIn(file);
-        const envelope = envelopeIn(json);
+        const envelope = (await loadBackupReading()).envelopeIn(json);
         return envelope ? { name: 'passphrase', envelope, problem: null } : confirmationFor(json);
       }),
 
@@ -120,6 +120,7 @@ export const useBackupStore = create<BackupState>()((set, get) => {
       await run('restore', 'Decrypting', async () => {
         let json: BackupJson = {};
         const problem = await attempt('restore', async () => {
+          const { readBackupJson } = await loadBackupReading();
           json = readBackupJson(
             await unsealBackup(step.envelope, passphrase, showTask('Decrypting')),
           );

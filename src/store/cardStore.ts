@@ -11,7 +11,7 @@ import { mayOpenDay } from '../domain/access/accessRules';
 import { formOf, noteProblem, sameForm, savedCard } from '../domain/card/cardRules';
 import { RECENT_SKILL_DAYS } from '../domain/card/skillGroups';
 import { rangeEndingOn, shiftDay } from '../lib/days';
-import { Refusal } from '../lib/refusal';
+
 import { storableText } from '../lib/text';
 import { newId } from '../services/crypto/ids';
 import { currentInstant } from '../services/device/clockService';
@@ -34,29 +34,38 @@ export function hasWorkOn(state: EditorState<CardForm, DayRecord>, date: Day): b
   return state.unsavedKeys.includes(date) || state.open[date]?.isInUse === true;
 }
 
+/** After travel west a card, or unsaved work, may be dated tomorrow. Only an empty day is closed. */
+export function isStillToCome(
+  state: EditorState<CardForm, DayRecord>,
+  date: Day,
+  today: Day,
+): boolean {
+  return date > today && state.open[date]?.stored.card === null && !hasWorkOn(state, date);
+}
+
 export function mayOpenCard(date: Day): boolean {
   return mayOpenDay(currentAccess(), date, hasWorkOn(useCardStore.getState(), date));
 }
 
 export const useCardStore: EditorStore<CardForm, DayRecord> = createEditorStore({
   subject: 'card',
-  mayOpen: mayOpenCard,
+  mayOpen: (date) =>
+    mayOpenCard(date) && !isStillToCome(useCardStore.getState(), date, currentAccess().today),
   formOf: ({ card }: DayRecord) => formOf(card),
   sameForm,
   problemIn: ({ note }) => noteProblem(note),
   erase: deleteCard,
 
-  read: async (sql, date) => ({
-    card: await readCard(sql, date),
-    recentSkillIds: await readRecentSkillIds(sql, date),
-  }),
+  async read(sql, date) {
+    const [card, recentSkillIds] = await Promise.all([
+      readCard(sql, date),
+      readRecentSkillIds(sql, date),
+    ]);
+    return { card, recentSkillIds };
+  },
 
   async write(sql, date, form, status) {
     const stored = await readCard(sql, date);
-    // After travel west, a card that was begun on "tomorrow" must still be savable.
-    if (date > currentAccess().today && !stored && !hasWorkOn(useCardStore.getState(), date)) {
-      throw new Refusal('This day has not come yet.');
-    }
     const items = await readItems(sql);
     const card = savedCard({ date, status, form, stored, items, now: currentInstant(), newId });
     await writeDayCards(sql, [card]);

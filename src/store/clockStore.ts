@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { localTime } from '../services/device/clockService';
+import { localTime } from '../services/device/localTime';
 import type { Day } from '../types/diary';
 
 interface ClockState {

@@ -112,8 +112,10 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
         if (get().open[key] || !rules.mayOpen(key)) return;
         const failure = await attempt('read', () =>
           withDatabase(async (sql) => {
-            const stored = await rules.read(sql, key);
-            const [unsaved] = await readUnsaved(sql, subject, key);
+            const [stored, [unsaved]] = await Promise.all([
+              rules.read(sql, key),
+              readUnsaved(sql, subject, key),
+            ]);
             if (get().open[key]) return;
             const baseline = rules.formOf(stored, key);
             const atRest = { savesPending: 0, wasSaved: false, failure: null };

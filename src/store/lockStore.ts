@@ -3,7 +3,7 @@ import { isValidPin, wasAwayTooLong, type Moment } from '../domain/lock/lockRule
 import { PIN_MAX, PIN_MIN } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
 import { currentMoment } from '../services/device/clockService';
-import { setScreenProtected } from '../services/device/screenProtection';
+import { closeSystemSheets, setScreenProtected } from '../services/device/screenProtection';
 import { hasBiometrics, passesBiometrics } from '../services/lock/biometricService';
 import { deletePinRecord, newPinRecord, writePinRecord } from '../services/lock/pinService';
 import { attempt } from './attempt';
@@ -16,6 +16,7 @@ interface LockState {
   isUnlocked: boolean;
   isInFront: boolean;
   leftAt: Moment | null;
+  timesLocked: number;
   canUseBiometrics: boolean;
   noteAppState: (appState: string) => void;
   unlockWithPin: (pin: string) => Promise<void>;
@@ -36,17 +37,20 @@ export const useLockStore = create<LockState>()((set, get) => ({
   isUnlocked: false,
   isInFront: true,
   leftAt: null,
+  timesLocked: 0,
   canUseBiometrics: false,
 
   noteAppState(appState) {
-    const { leftAt, isUnlocked } = get();
+    const { leftAt, timesLocked } = get();
     const now = currentMoment();
     if (appState !== 'active') {
       return set({ isInFront: false, leftAt: leftAt ?? (appState === 'background' ? now : null) });
     }
+    const mustLock = lockMode() !== 'none' && leftAt !== null && wasAwayTooLong(leftAt, now);
+    const locked = mustLock ? { isUnlocked: false, timesLocked: timesLocked + 1 } : {};
     // One update, so that the cover never lifts before the lock is on.
-    const mustLock = leftAt !== null && wasAwayTooLong(leftAt, now);
-    set({ isInFront: true, leftAt: null, isUnlocked: isUnlocked && !mustLock });
+    set({ isInFront: true, leftAt: null, ...locked });
+    if (mustLock) void attemptOrNotify('protection', closeSystemSheets);
   },
 
   async unlockWithPin(pin) {
@@ -90,17 +94,3 @@ export const useLockStore = create<LockState>()((set, get) => ({
       changePreferences({ lockMode: lockMode() === 'pinBiometric' ? 'pin' : 'pinBiometric' }),
     ),
 }));
-
-/** Slow work awaits this before it opens a system sheet, which would draw over the lock screen. */
-export function untilUnlocked(): Promise<void> {
-  return new Promise((resolve) => {
-    const stopWatching = useLockStore.subscribe(check);
-    function check() {
-      const { isUnlocked, isInFront } = useLockStore.getState();
-      if (lockMode() !== 'none' && !(isUnlocked && isInFront)) return;
-      stopWatching();
-      resolve();
-    }
-    check();
-  });
-}

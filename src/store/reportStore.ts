@@ -10,12 +10,13 @@ import {
   rangeProblem,
   type RangePreset,
 } from '../domain/report/rangeRules';
-import { printDocument, shareDocument } from '../services/print/printService';
+import { prepareDocument } from '../services/print/printService';
 import type { Day, DayRange } from '../types/diary';
 import type { DocumentOptions, Report, ReportDocument } from '../types/report';
 import { attempt } from './attempt';
 import { useItemStore } from './itemStore';
 import { currentAccess, useProStore } from './proStore';
+import { systemSheetGuard } from './systemSheetGuard';
 import { startTiming } from './usage';
 
 interface ReportState {
@@ -87,6 +88,9 @@ export const useReportStore = create<ReportState>()((set, get) => {
       const range = rangeFor(preset, get().custom, access.today);
       if (rangeProblem(range, access.today)) return set({ report: null, isReading: false });
 
+      const shown = get().report?.current;
+      if (shown && (shown.start !== range.start || shown.end !== range.end))
+        get().setOptions({ includeChains: false });
       set({ preset, isReading: true, readFailure: null, sendFailure: null });
       const stopTiming = startTiming('report');
       let report: Report | null = null;
@@ -100,8 +104,9 @@ export const useReportStore = create<ReportState>()((set, get) => {
     async send(how, document) {
       if (get().isSending) return;
       set({ isSending: true, sendFailure: null });
-      const sendFailure = await attempt(how, () =>
-        how === 'print' ? printDocument(document) : shareDocument(document),
+      const open = systemSheetGuard();
+      const sendFailure = await attempt(how, async () =>
+        open(await prepareDocument(document, how)),
       );
       set({ isSending: false, sendFailure });
     },

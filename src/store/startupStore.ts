@@ -22,7 +22,7 @@ import { adoptPreferences, FIRST_RUN_PREFERENCES } from './preferencesStore';
 import { startTiming } from './usage';
 
 interface StartupState {
-  phase: 'opening' | 'openElsewhere' | 'failed' | 'ready';
+  phase: 'claiming' | 'openElsewhere' | 'opening' | 'failed' | 'ready';
   failure: string | null;
   hasCrashed: boolean;
   start: () => Promise<void>;
@@ -30,26 +30,28 @@ interface StartupState {
   recover: () => void;
 }
 
-function setUpFirstRun(): Promise<Preferences> {
+function setUpFirstRun(): Promise<void> {
   return inTransaction(async (sql) => {
     await writeItems(sql, starterItems(currentInstant(), newId));
     await writePreferences(sql, FIRST_RUN_PREFERENCES);
-    return FIRST_RUN_PREFERENCES;
   });
 }
 
 /** Fills the stores that every screen relies on, and drops any open forms. */
 export async function loadDiary(): Promise<Preferences> {
-  const preferences = (await withDatabase(readPreferences)) ?? (await setUpFirstRun());
-  await withDatabase(async (sql) => {
-    const items = await readItems(sql);
-    const unsavedDays = await readUnsavedKeys(sql, 'card');
-    const unsavedChains = await readUnsavedKeys(sql, 'chain');
-    useItemStore.setState({ items, naming: null });
-    useCardStore.setState({ open: {}, loadFailures: {}, unsavedKeys: unsavedDays });
-    useChainStore.setState({ open: {}, loadFailures: {}, unsavedKeys: unsavedChains });
-  });
+  const [preferences, items, unsavedDays, unsavedChains] = await withDatabase((sql) =>
+    Promise.all([
+      readPreferences(sql),
+      readItems(sql),
+      readUnsavedKeys(sql, 'card'),
+      readUnsavedKeys(sql, 'chain'),
+    ]),
+  );
+  if (!preferences) return setUpFirstRun().then(loadDiary);
   adoptPreferences(preferences);
+  useItemStore.setState({ items, naming: null });
+  useCardStore.setState({ open: {}, loadFailures: {}, unsavedKeys: unsavedDays });
+  useChainStore.setState({ open: {}, loadFailures: {}, unsavedKeys: unsavedChains });
   return preferences;
 }
 
@@ -61,15 +63,15 @@ async function tidyDevice({ lockMode }: Preferences): Promise<void> {
 }
 
 export const useStartupStore = create<StartupState>()((set, get) => ({
-  phase: 'opening',
+  phase: 'claiming',
   failure: null,
   hasCrashed: false,
 
   async start() {
     const stopTiming = startTiming('startup');
-    set({ phase: 'opening' });
+    set({ phase: 'claiming' });
     const failure = await attempt('startup', async () => {
-      await openDiaryDatabase(() => set({ phase: 'openElsewhere' }));
+      await openDiaryDatabase((phase) => set({ phase }));
       const preferences = await loadDiary();
       await useCardStore.getState().load(useClockStore.getState().today);
       void tidyDevice(preferences);

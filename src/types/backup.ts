@@ -21,10 +21,3 @@ export interface SealedBackup {
 
 /** Called between slices of long work with the share done, 0–1. Awaiting it lets the screen paint. */
 export type OnProgress = (share: number) => Promise<void>;
-
-export interface PickedFile {
-  size: number;
-  read: () => Promise<Uint8Array>;
-  /** Deletes any copy that the picker made. */
-  release: () => void;
-}

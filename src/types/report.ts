@@ -110,6 +110,8 @@ export interface Report {
   days: Day[];
   current: Coverage;
   previous: Coverage;
+  /** Logged, missing and draft days against the previous period, in words. */
+  coverageChange: string;
   coverageNote: string | null;
   highlights: HighlightList[];
   sections: ComparisonSection[];

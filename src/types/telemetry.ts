@@ -16,6 +16,7 @@ export type TimingName = 'startup' | 'report';
 export type ErrorCode =
   | 'startup'
   | 'crash'
+  | 'load'
   | 'read'
   | 'save'
   | 'keepUnsaved'

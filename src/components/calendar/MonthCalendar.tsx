@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { DayMark } from '../../domain/history/historyRules';
-import { fullDate, monthName, shortWeekday } from '../../lib/dayLabels';
+import { dayNumber, fullDate, monthName, shortWeekday } from '../../lib/dayLabels';
 import { daysIn, mondayOf, monthOf } from '../../lib/days';
 import { slicesOf } from '../../lib/lists';
 import { colors, radius } from '../../lib/theme';
@@ -54,7 +54,7 @@ export function MonthCalendar({
           variant={isHighlighted ? 'row' : 'body'}
           maxFontSizeMultiplier={GRID_TEXT_SCALE_MAX}
         >
-          {Number(day.slice(-2))}
+          {dayNumber(day)}
         </AppText>
         {markOf && (
           <View style={styles.mark}>

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
-import { Heading } from '../ui/Heading';
-import { IconButton } from '../ui/IconButton';
+
 import { layout } from '../ui/layout';
 import { Message } from '../ui/Message';
 
@@ -17,12 +16,6 @@ interface Props {
 export function CrisisResources({ failure, onCall, onText, onClose }: Props) {
   return (
     <>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <Heading variant="sheetTitle">Help is available now</Heading>
-        </View>
-        <IconButton icon="close" spokenName="Close" onPress={onClose} />
-      </View>
       <Message text={failure} />
       <View style={layout.stack}>
         <AppText variant="row">
@@ -63,6 +56,7 @@ export function CrisisResources({ failure, onCall, onText, onClose }: Props) {
       <AppText variant="small" color="secondary">
         Nobody monitors this diary. Calls and texts need phone service.
       </AppText>
+      <Button look="link" title="Close" onPress={onClose} />
     </>
   );
 }

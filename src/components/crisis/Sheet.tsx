@@ -4,11 +4,12 @@ import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewProps } fr
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../lib/theme';
+import { Heading } from '../ui/Heading';
 import { layout } from '../ui/layout';
 import { ModalContent } from '../ui/ModalContent';
 
 interface Props {
-  name: string;
+  title: string;
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,7 +24,7 @@ function Handle() {
 }
 
 /** Open for as long as it is mounted. */
-export function Sheet({ name, onClose, children }: Props) {
+export function Sheet({ title, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -36,7 +37,7 @@ export function Sheet({ name, onClose, children }: Props) {
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <ModalContent name={name} onDismiss={onClose} style={layout.fill}>
+      <ModalContent name={title} onDismiss={onClose} style={layout.fill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -57,6 +58,7 @@ export function Sheet({ name, onClose, children }: Props) {
             <View
               style={[layout.column, styles.content, { paddingBottom: insets.bottom + space.xl }]}
             >
+              <Heading variant="sheetTitle">{title}</Heading>
               {children}
             </View>
           </BottomSheetScrollView>

@@ -10,7 +10,9 @@ interface Props {
   report: Report;
 }
 
-export function CoveragePanel({ report: { current, previous, coverageNote } }: Props) {
+export function CoveragePanel({
+  report: { current, previous, coverageChange, coverageNote },
+}: Props) {
   const drafts = current.draftDays.length;
   const counts = [
     [current.logged, 'logged'],
@@ -31,7 +33,8 @@ export function CoveragePanel({ report: { current, previous, coverageNote } }: P
         ))}
       </View>
       <AppText variant="small" color="secondary">
-        Previous period, {rangeWithYear(previous)}: {wordCoverage(previous)}. {coverageNote}
+        Previous period, {rangeWithYear(previous)}: {wordCoverage(previous)}. Change:{' '}
+        {coverageChange}. {coverageNote}
       </AppText>
     </Panel>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../lib/theme';
 import { Heading } from './Heading';
 import { ModalContent } from './ModalContent';
@@ -17,6 +18,9 @@ interface Props {
 
 /** Open for as long as it is mounted. */
 export function AppDialog({ title, onDismiss, hasInput = false, children }: Props) {
+  // In points: on iOS, Paper measures a percentage against the dialog's own height.
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - top - bottom - 2 * space.gutter;
   return (
     <Overlay>
       <Dialog
@@ -24,7 +28,7 @@ export function AppDialog({ title, onDismiss, hasInput = false, children }: Prop
         dismissable={Boolean(onDismiss) && !hasInput}
         dismissableBackButton={Boolean(onDismiss)}
         onDismiss={onDismiss}
-        style={[styles.dialog, hasInput && styles.atTop]}
+        style={[styles.dialog, { maxHeight }, hasInput && styles.atTop]}
       >
         <ModalContent name={title} onDismiss={onDismiss} style={styles.frame}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
@@ -42,7 +46,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '92%',
     maxWidth: 440,
-    maxHeight: '92%',
+
     marginHorizontal: 0,
     marginVertical: 0,
     backgroundColor: colors.card,

@@ -1,5 +1,6 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { TextInput } from 'react-native-paper';
 import { characterCount, formatNumber } from '../../lib/text';
 import { colors, radius } from '../../lib/theme';
 import { AppText } from './AppText';
@@ -8,7 +9,7 @@ import { Message } from './Message';
 
 const COUNTER_FROM = 0.9;
 
-interface Props extends Omit<TextInputProps, 'label' | 'error' | 'theme'> {
+interface Props extends Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'theme'> {
   label: string;
   /** False when a heading or the row already shows the label. */
   showsLabel?: boolean;

@@ -1,8 +1,13 @@
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps, type ViewStyle } from 'react-native';
 
 export { Fragment as KeyboardRoot } from 'react';
 
 /** The browser keeps the cursor in view by itself. The tab stop lets keys scroll a page with no controls. */
-export function FormScroll(props: ScrollViewProps) {
-  return <ScrollView tabIndex={0} {...props} />;
+export function FormScroll({ style, ...props }: ScrollViewProps) {
+  return <ScrollView tabIndex={0} style={[style, styles.scroller]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  // As a flex column, it would lay the whole page out again for every key.
+  scroller: { display: 'block' as ViewStyle['display'] },
+});

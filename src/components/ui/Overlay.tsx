@@ -15,7 +15,9 @@ export function OverlayHost({ children }: Props) {
   const [count, setCount] = useState(0);
   return (
     <CountOverlays value={setCount}>
+      {/* Were it flattened, each overlay would re-parent the whole native app. */}
       <View
+        collapsable={false}
         role="main"
         aria-hidden={count > 0}
         style={layout.fill}

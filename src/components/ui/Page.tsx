@@ -53,6 +53,6 @@ export function Page({ top, bottom, scrolls = true, standsAlone = false, childre
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   top: { borderBottomWidth: 1, borderColor: colors.border },
-  content: { flexGrow: 1, paddingVertical: space.gutter, gap: space.xl },
+  content: { paddingVertical: space.gutter, gap: space.xl },
   bottom: { borderTopWidth: 1, borderColor: colors.border, paddingVertical: space.sm },
 });

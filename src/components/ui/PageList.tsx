@@ -1,6 +1,11 @@
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '../../lib/theme';
 import { layout } from './layout';
+
+// Not a flex gap, which the list's measurements would leave out.
+function Separator() {
+  return <View style={styles.separator} />;
+}
 
 /** Only the rows within two screens of the view are mounted. */
 export function PageList<Row>(props: FlatListProps<Row>) {
@@ -8,6 +13,7 @@ export function PageList<Row>(props: FlatListProps<Row>) {
     <FlatList
       initialNumToRender={8}
       windowSize={5}
+      ItemSeparatorComponent={Separator}
       contentContainerStyle={[layout.column, styles.content]}
       ListHeaderComponentStyle={styles.header}
       {...props}
@@ -16,6 +22,7 @@ export function PageList<Row>(props: FlatListProps<Row>) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: space.gutter, gap: space.sm },
-  header: { gap: space.lg, marginBottom: space.sm },
+  content: { paddingVertical: space.gutter },
+  header: { gap: space.lg, paddingBottom: space.lg },
+  separator: { height: space.sm },
 });

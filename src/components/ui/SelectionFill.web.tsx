@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { FADE_MS } from '../../lib/theme';
+import { colors, FADE_MS } from '../../lib/theme';
 
 interface Props {
   style: StyleProp<ViewStyle>;
@@ -13,6 +13,8 @@ export function SelectionFill({ style }: Props) {
 const styles = StyleSheet.create({
   fade: {
     animationDuration: `${FADE_MS}ms`,
-    animationKeyframes: [{ from: { opacity: 0.55 }, to: { opacity: 1 } }],
+    animationKeyframes:
+      // Not opacity, which would make the browser re-layer the whole card.
+      [{ from: { backgroundColor: colors.secondary } }],
   } as ViewStyle,
 });

@@ -21,7 +21,7 @@ export const layout = StyleSheet.create({
   column: {
     width: '100%',
     maxWidth: PAGE_MAX_WIDTH,
-    alignSelf: 'center',
+    marginHorizontal: 'auto',
     paddingHorizontal: space.gutter,
   },
 });

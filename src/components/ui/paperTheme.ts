@@ -1,10 +1,12 @@
-import { MD3DarkTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 import { colors } from '../../lib/theme';
 
+// Not MD3DarkTheme: Paper's Babel plugin cannot map it, and would bundle the whole library.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     background: colors.page,

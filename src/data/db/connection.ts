@@ -6,7 +6,9 @@ import { MIGRATIONS } from './migrations';
 const FILE_NAME = 'diary.db';
 
 // secure_delete overwrites deleted text. The journal stays a rollback one: a WAL keeps old pages.
-const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE';
+// The cache, 32 MB at most, holds ten years, so a restore writes each page once.
+const PRAGMAS =
+  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE; PRAGMA cache_size = -32000';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
 type Job<T> = (sql: Sql) => Promise<T>;
@@ -72,9 +74,12 @@ async function migrate(db: SQLiteDatabase): Promise<void> {
 }
 
 /** Safe to call again after a failure. */
-export async function openDiaryDatabase(onOpenElsewhere: () => void): Promise<void> {
+export async function openDiaryDatabase(
+  onStep: (step: 'openElsewhere' | 'opening') => void,
+): Promise<void> {
   if (!database) {
-    await claimStorage(onOpenElsewhere);
+    await claimStorage(() => onStep('openElsewhere'));
+    onStep('opening');
     database = await openDatabaseAsync(FILE_NAME);
   }
   await takeTurn(async (db) => {

@@ -39,8 +39,8 @@ export function readEntries(sql: Sql, { start, end }: DayRange): Promise<Entry[]
 
 export async function readCard(sql: Sql, date: Day): Promise<StoredCard | null> {
   const day = { start: date, end: date };
-  const [card] = await readDayCards(sql, day);
-  return card ? { ...card, entries: await readEntries(sql, day) } : null;
+  const [[card], entries] = await Promise.all([readDayCards(sql, day), readEntries(sql, day)]);
+  return card ? { ...card, entries } : null;
 }
 
 /** Newest first. */

@@ -6,7 +6,7 @@ import type { Day, DayCard, DayRange, Entry, Item, ItemKind } from '../../types/
 import type { ComparisonRow, Coverage, Report, Trend } from '../../types/report';
 import { isAnswered } from '../card/answerRules';
 import { isShownEntry } from '../card/cardRules';
-import { wordFigures } from './figureWording';
+import { wordCoverageChange, wordFigures } from './figureWording';
 import { highlights } from './highlights';
 import { itemFigures } from './itemFigures';
 import { labelUses } from './labelUses';
@@ -84,6 +84,7 @@ export function buildReport(source: ReportSource): Report {
     days,
     current,
     previous,
+    coverageChange: wordCoverageChange(current, previous),
     coverageNote: coverageNote(current, source),
     highlights: highlights(rowsOf('target'), rowsOf('urge')),
     sections: SECTION_ORDER.map((kind) => ({ kind, rows: rowsOf(kind) })).filter(

@@ -29,6 +29,16 @@ export function wordCoverage({ logged, missingDays, draftDays }: Coverage): stri
   return `${logged} logged, ${missingDays.length} missing, ${counted(draftDays.length, 'draft')}`;
 }
 
+function signed(count: number): string {
+  return signOf(count) + Math.abs(count);
+}
+
+export function wordCoverageChange(now: Coverage, before: Coverage): string {
+  const change = (days: 'missingDays' | 'draftDays') =>
+    signed(now[days].length - before[days].length);
+  return `logged ${signed(now.logged - before.logged)}, missing ${change('missingDays')}, drafts ${change('draftDays')}`;
+}
+
 export function wordHighest({ highest, highestOn }: RatingFigures): string {
   return highestOn.length > 0 ? `${highest} on ${dayList(highestOn)}` : String(highest);
 }
@@ -69,7 +79,7 @@ function deltaPhrase(figures: ItemFigures): Phrase {
   if (!('countDelta' in figures)) return { lead: figures.averageDelta ?? NO_FIGURE, detail: '' };
   const { countDelta } = figures;
   return {
-    lead: countDelta === null ? NO_FIGURE : signOf(countDelta) + Math.abs(countDelta),
+    lead: countDelta === null ? NO_FIGURE : signed(countDelta),
     detail: figures.kind === 'skill' ? `(usefulness ${figures.averageDelta ?? NO_FIGURE})` : '',
   };
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Field } from '../../components/ui/Field';
@@ -11,6 +11,8 @@ import { useClockStore } from '../../store/clockStore';
 import { useItemStore } from '../../store/itemStore';
 import { ITEM_KINDS, type Day } from '../../types/diary';
 import { CardSection } from './CardSection';
+
+const LONG_CARD_LINES = 60;
 
 interface Props {
   date: Day;
@@ -46,19 +48,22 @@ export const CardBody = memo(function CardBody({ date, record }: Props) {
         .map((item) => item.id),
     ),
   );
+  // The first section fills the screen, so it is painted before the rest is built.
+  const isWhole = useDeferredValue(true, false);
   const lines = cardLines(items, record.card, touchedArchivedIds, today);
   return (
     <>
-      {ITEM_KINDS.map((kind) => (
+      {ITEM_KINDS.slice(0, isWhole ? undefined : 1).map((kind) => (
         <CardSection
           key={kind}
           date={date}
           kind={kind}
           lines={lines.filter((line) => line.kind === kind)}
           recentSkillIds={record.recentSkillIds}
+          isOnLongCard={lines.length > LONG_CARD_LINES}
         />
       ))}
-      <LiveNote date={date} />
+      {isWhole && <LiveNote date={date} />}
     </>
   );
 });

@@ -31,9 +31,10 @@ interface Props {
   kind: ItemKind;
   lines: CardLine[];
   recentSkillIds: string[];
+  isOnLongCard: boolean;
 }
 
-export function CardSection({ date, kind, lines, recentSkillIds }: Props) {
+export function CardSection({ date, kind, lines, recentSkillIds, isOnLongCard }: Props) {
   const startAdding = useItemStore((state) => state.startAdding);
   const quiet = QUIET_ANSWERS[kind];
   const live = (some: CardLine[], as = AnswerRow) =>
@@ -67,6 +68,7 @@ export function CardSection({ date, kind, lines, recentSkillIds }: Props) {
       title={KIND_WORDS[kind].title}
       hint={lines.length > 0 ? PROMPTS[kind] : undefined}
       color={kindColors[kind]}
+      isSkippable={isOnLongCard}
     >
       {content()}
     </Section>

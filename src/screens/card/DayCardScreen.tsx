@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { BehindPro } from '../../components/card/BehindPro';
 import { DateStepper } from '../../components/card/DateStepper';
 import { CrisisButton } from '../../components/crisis/CrisisButton';
+import { AppText } from '../../components/ui/AppText';
 import { BackButton } from '../../components/ui/BackButton';
 import { Page } from '../../components/ui/Page';
 import { Pending } from '../../components/ui/Pending';
@@ -12,7 +13,7 @@ import { STATUS_WORDS } from '../../domain/card/answerWording';
 import { useAccess } from '../../hooks/useAccess';
 import { useOpenCard } from '../../hooks/useOpenCard';
 import { monthAndDay } from '../../lib/dayLabels';
-import { useCardStore } from '../../store/cardStore';
+import { isStillToCome, useCardStore } from '../../store/cardStore';
 import { useCrisisStore } from '../../store/crisisStore';
 import { useProStore } from '../../store/proStore';
 import type { Day } from '../../types/diary';
@@ -32,6 +33,7 @@ export function DayCardScreen({ date, onChangeDate, onBack, children }: Props) {
   const access = useAccess();
   const { mayOpen, record, failure, retry } = useOpenCard(date);
   const wasJustSaved = useCardStore((state) => !mayOpen && state.open[date]?.wasSaved);
+  const isToCome = useCardStore((state) => isStillToCome(state, date, access.today));
   const showCrisisHelp = useCrisisStore((state) => state.show);
   const offerPro = useProStore((state) => state.offer);
   const status = record?.card?.status;
@@ -52,7 +54,10 @@ export function DayCardScreen({ date, onChangeDate, onBack, children }: Props) {
   );
 
   return (
-    <Page top={top} bottom={record && <EditorSaveBar store={useCardStore} formKey={date} />}>
+    <Page
+      top={top}
+      bottom={record && !isToCome && <EditorSaveBar store={useCardStore} formKey={date} />}
+    >
       <DateStepper
         date={date}
         today={access.today}
@@ -61,7 +66,9 @@ export function DayCardScreen({ date, onChangeDate, onBack, children }: Props) {
       />
       {children}
       {!mayOpen && <BehindPro wasJustSaved={wasJustSaved} onUnlock={() => offerPro('history')} />}
+      {isToCome && <AppText color="secondary">This day has not come yet.</AppText>}
       {mayOpen &&
+        !isToCome &&
         (record ? (
           <CardBody key={date} date={date} record={record} />
         ) : (

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+
 import type { AnswerProps } from '../../components/card/AnswerRow';
 import { UNANSWERED } from '../../domain/card/answerRules';
 import { answerItems, useCardStore } from '../../store/cardStore';
@@ -14,9 +14,7 @@ interface Props {
 
 /** Follows one answer, so that a tap re-renders its own row and not the card. */
 export function LiveLine({ date, line, as: View }: Props) {
-  const answer = useCardStore(
-    useShallow((state) => state.open[date]?.form.answers[line.itemId] ?? UNANSWERED),
-  );
+  const answer = useCardStore((state) => state.open[date]?.form.answers[line.itemId] ?? UNANSWERED);
   return (
     <View line={line} answer={answer} onAnswer={(next) => answerItems(date, [line.itemId], next)} />
   );

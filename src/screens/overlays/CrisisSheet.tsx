@@ -1,18 +1,32 @@
 import { CrisisResources } from '../../components/crisis/CrisisResources';
-import { Sheet } from '../../components/crisis/Sheet';
+import { AppDialog } from '../../components/ui/AppDialog';
 import { Overlay } from '../../components/ui/Overlay';
+import { useLoaded } from '../../hooks/useLoaded';
 import { useCrisisStore } from '../../store/crisisStore';
+import { loadSheet } from '../laterParts';
 
+const TITLE = 'Help is available now';
+
+/** The sheet's code loads just after launch. Until it has, or if it cannot, a dialog stands in. */
 export function CrisisSheet() {
   const isOpen = useCrisisStore((state) => state.isOpen);
   const failure = useCrisisStore((state) => state.failure);
+  const { module } = useLoaded(loadSheet);
   if (!isOpen) return null;
+
   const { call, text, hide } = useCrisisStore.getState();
-  return (
+  const resources = (
+    <CrisisResources failure={failure} onCall={call} onText={text} onClose={hide} />
+  );
+  return module ? (
     <Overlay>
-      <Sheet name="Crisis resources" onClose={hide}>
-        <CrisisResources failure={failure} onCall={call} onText={text} onClose={hide} />
-      </Sheet>
+      <module.Sheet title={TITLE} onClose={hide}>
+        {resources}
+      </module.Sheet>
     </Overlay>
+  ) : (
+    <AppDialog title={TITLE} onDismiss={hide}>
+      {resources}
+    </AppDialog>
   );
 }

@@ -5,7 +5,7 @@ import { ComparisonPanel } from '../../components/report/ComparisonPanel';
 import { CoveragePanel } from '../../components/report/CoveragePanel';
 import { HighlightsPanel } from '../../components/report/HighlightsPanel';
 import { RangePicker } from '../../components/report/RangePicker';
-import { TrendsPanel } from '../../components/report/TrendsPanel';
+
 import { Button } from '../../components/ui/Button';
 import { Page } from '../../components/ui/Page';
 import { PageTitle } from '../../components/ui/PageTitle';
@@ -16,6 +16,7 @@ import { useClockStore } from '../../store/clockStore';
 import { useReportStore } from '../../store/reportStore';
 import type { Report } from '../../types/report';
 import { BeforePrinting } from './BeforePrinting';
+import { Trends } from './Trends';
 
 const Summary = memo(function Summary({ report }: { report: Report }) {
   return (
@@ -23,7 +24,7 @@ const Summary = memo(function Summary({ report }: { report: Report }) {
       <CoveragePanel report={report} />
       {report.current.logged > 0 && <HighlightsPanel highlights={report.highlights} />}
       <BeforePrinting report={report} />
-      {report.trends.length > 0 && <TrendsPanel report={report} />}
+      {report.trends.length > 0 && <Trends report={report} />}
       {report.sections.map((section) => (
         <ComparisonPanel key={section.kind} section={section} />
       ))}

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from '../../types/backup';
+import type { PickedFile } from '../../types/files';
 
 let downloadUrl: string | null = null;
 

@@ -1,7 +1,9 @@
 import * as LocalAuthentication from 'expo-local-authentication';
 
+/** Weak face unlock does not count: the prompt would refuse it. */
 export async function hasBiometrics(): Promise<boolean> {
-  return (await LocalAuthentication.hasHardwareAsync()) && LocalAuthentication.isEnrolledAsync();
+  const level = await LocalAuthentication.getEnrolledLevelAsync();
+  return level === LocalAuthentication.SecurityLevel.BIOMETRIC_STRONG;
 }
 
 export async function passesBiometrics(): Promise<boolean> {

@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { PAGE } from '../../domain/report/html/pageFit';
+import type { ShowSheet } from '../../types/files';
 import type { ReportDocument } from '../../types/report';
 import { exportSlot } from '../files/fileService';
 
@@ -20,8 +21,7 @@ function isCancellation(error: unknown): boolean {
   return (error as { code?: string } | null)?.code === 'ERR_PRINT_INCOMPLETE';
 }
 
-export async function printDocument(document: ReportDocument): Promise<void> {
-  const uri = await renderPdf(document);
+async function printPdf(uri: string): Promise<void> {
   try {
     await printAsync({ uri });
   } catch (error) {
@@ -29,7 +29,13 @@ export async function printDocument(document: ReportDocument): Promise<void> {
   }
 }
 
-export async function shareDocument(document: ReportDocument): Promise<void> {
+export async function prepareDocument(
+  document: ReportDocument,
+  how: 'print' | 'share',
+): Promise<ShowSheet> {
   const uri = await renderPdf(document);
-  await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  return () =>
+    how === 'print'
+      ? printPdf(uri)
+      : shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

@@ -1,7 +1,8 @@
+import type { ShowSheet } from '../../types/files';
 import type { ReportDocument } from '../../types/report';
 
 /** Prints the report alone, from a frame that can run no script and is gone afterwards. */
-export async function printDocument({ html, fileName }: ReportDocument): Promise<void> {
+async function printDocument({ html, fileName }: ReportDocument): Promise<void> {
   const frame = document.createElement('iframe');
   frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
   frame.setAttribute('aria-hidden', 'true');
@@ -27,7 +28,7 @@ export async function printDocument({ html, fileName }: ReportDocument): Promise
   }
 }
 
-/** A browser makes its PDFs in the print dialog. */
-export function shareDocument(document: ReportDocument): Promise<void> {
-  return printDocument(document);
+/** A browser makes its PDFs in the print dialog, so sharing is printing. */
+export async function prepareDocument(document: ReportDocument): Promise<ShowSheet> {
+  return () => printDocument(document);
 }

@@ -88,7 +88,7 @@ test('each of 1,200 damaged backups is refused with its cause, or restores exact
   }
   expect(refused).toBeGreaterThan(800);
   expect(refused).toBeLessThan(1200);
-  expect([...device.files.keys()].filter((uri) => uri.includes('DocumentPicker'))).toEqual([]);
+  expect([...device.files.keys()].filter((uri) => uri.includes('picked'))).toEqual([]);
 });
 
 test('node:crypto alone opens an encrypted backup, as the docs describe it', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import expected from '../../../../tests/fixtures/four-weeks.14-day-figures.json';
 import sample from '../../../../tests/fixtures/four-weeks.json';
 import {
@@ -12,7 +12,7 @@ import {
   TODAY,
 } from '../../../../tests/support/diaries';
 import { reportOf } from '../../../../tests/support/reports';
-import { localTime } from '../../../services/device/clockService';
+import { localTime } from '../../../services/device/localTime';
 import { toOneDecimal } from '../fractions';
 import { reportDocument } from '../html/reportDocument';
 

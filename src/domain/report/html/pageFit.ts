@@ -9,11 +9,13 @@ const ROW_PADDING = 2.5;
 const BODY_HEIGHT = 620;
 
 const WIDE_CHARACTERS = /[^ -~]|[MWmw@%]/g;
+const NARROW_CHARACTERS = /[.()fil]/g;
 
 /** A generous estimate of the lines that `text` needs in a column of this share of the page. */
 export function linesNeeded(text: string, columnShare: number): number {
   const wide = text.match(WIDE_CHARACTERS)?.length ?? 0;
-  const width = (wide + (text.length - wide) * 0.6) * TEXT_SIZE;
+  const narrow = text.match(NARROW_CHARACTERS)?.length ?? 0;
+  const width = (wide + narrow * 0.35 + (text.length - wide - narrow) * 0.6) * TEXT_SIZE;
   return Math.max(1, Math.ceil(width / (TEXT_WIDTH * columnShare - CELL_PADDING)));
 }
 

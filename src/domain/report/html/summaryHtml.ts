@@ -36,13 +36,13 @@ function periodLine(title: string, coverage: Coverage): Markup {
   return html`<p><b>${title}:</b> ${rangeWithYear(coverage)} (${length}): ${wordCoverage(coverage)}</p>`;
 }
 
-export function coverageHtml({ current, previous, coverageNote }: Report): Markup {
+export function coverageHtml({ current, previous, coverageChange, coverageNote }: Report): Markup {
   const remarks = [
     current.draftDays.length > 0 && `Draft answers are counted: ${dayList(current.draftDays)}.`,
     coverageNote,
   ].filter(Boolean);
   return html`${periodLine('This period', current)}${periodLine('Previous period', previous)}
-${remarks.length > 0 && html`<p>${remarks.join(' ')}</p>`}`;
+<p><b>Change:</b> ${coverageChange}. ${remarks.join(' ')}</p>`;
 }
 
 function highlightList({ title, lines, otherwise }: HighlightList): Markup {

@@ -1,0 +1,15 @@
+import { loadBackupReading } from '../store/backupStore';
+import { attemptOrNotify } from '../store/noticeStore';
+
+// The three largest libraries stay out of the launch: the sheet's, the charts' and the validator.
+// On a phone they are in the bundle all the same. In a browser they are files of their own.
+
+export const loadSheet = () => import('../components/crisis/Sheet');
+export const loadTrendsPanel = () => import('../components/report/TrendsPanel');
+
+/** Straight after launch, so that everything works if the browser then goes offline. */
+export function fetchLaterParts(): Promise<void> {
+  return attemptOrNotify('load', () =>
+    Promise.all([loadSheet(), loadTrendsPanel(), loadBackupReading()]),
+  );
+}
