@@ -119,3 +119,11 @@ test('History keeps a bounded number of rows mounted while it scrolls', async ({
   await app.scrollToEnd(/^Card of \w+, July 1\d, 2026/);
   expect(await page.getByLabel(/^Card of/).count()).toBeLessThan(100);
 });
+
+test('Crisis help opens even when the code for its sheet never arrives', async ({ app, page }) => {
+  await page.route('**/Sheet-*.js', (route) => route.abort());
+  await app.launch();
+  await app.see(/^Part of the app did not load/);
+  await app.tap('Crisis help');
+  await app.find('button', 'Call 988');
+});

@@ -78,7 +78,7 @@ module.exports = (test) => {
     await app.renameItem('Sadness', 'Grief');
     await app.tap('Archive Fear');
     await app.addItem('emotion', 'Envy');
-    await app.leaveFor(24 * 3600_000);
+    await app.sleepUntilTomorrow();
 
     await app.openInHistory('January 6');
     await app.tap('Edit');

@@ -68,5 +68,5 @@ test('iOS asks for Face ID alone, shares no files and links the backup exclusion
   expect(plist).not.toContain('UIFileSharingEnabled');
   expect(
     run([require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'apple', '--json']),
-  ).toContain('BackupExclusionModule');
+  ).toContain('DiaryPrivacyModule');
 });

@@ -106,3 +106,32 @@ appTest('with a lock set, the app switcher shows no content', async (app) => {
   expect(app.screen.queryByTestId('privacy-cover')).not.toBeNull();
   expect(device.callsTo('capture.prevent')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
 });
+
+appTest('a backup that is ready only after the lock is never handed out', async (app) => {
+  await app.firstRun();
+  await app.setPin('2580');
+  let finishReading;
+  device.beforeSql = () => {
+    device.beforeSql = null;
+    return new Promise((resume) => (finishReading = resume));
+  };
+  await app.tap('Export backup');
+  await app.leaveFor(61_000);
+  await app.act(finishReading);
+  await app.enterPin('2580');
+  await app.see(/^The diary locked before the file was ready/);
+  expect([device.shared, device.files.size]).toEqual([[], 0]);
+  expect(device.callsTo('closeSystemSheets')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+});
+
+appTest('screens that Android rebuilds after a long absence come back locked', async (app) => {
+  await app.firstRun();
+  await app.setPin('2580');
+  await app.setAppState('background');
+  app.screen.unmount();
+  await app.passTime(61_000);
+  app.native.AppState.currentState = 'active';
+  await app.mount();
+  await app.see('Locked');
+  expect(app.screen.queryByTestId('privacy-cover')).toBeNull();
+});

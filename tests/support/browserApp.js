@@ -109,8 +109,14 @@ class BrowserApp extends AppSteps {
     await show('visible');
   }
 
-  goOffline() {
-    return this.page.context().setOffline(true);
+  sleepUntilTomorrow() {
+    return this.leaveFor(24 * 3600_000);
+  }
+
+  /** The page fetches the rest of its code straight after launch. */
+  async goOffline() {
+    await this.page.waitForLoadState('networkidle');
+    await this.page.context().setOffline(true);
   }
 
   hugeFile(size) {

@@ -4,6 +4,7 @@ const { BrowserApp } = require('./browserApp');
 
 const test = base.extend({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads this parameter's source.
     async ({}, provide) => {
       const site = await serve('dist');
       await provide(site);

@@ -2,6 +2,9 @@
 const crypto = require('node:crypto');
 const { connect, device } = require('./fakeDevice');
 
+/** Android's picker hands this over. It is not in `device.files`, so deleting it throws. */
+const USERS_OWN_FILE = 'content://documents/picked';
+
 const uriOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
 /** An async device call that is logged, and fails while it is broken. */
 const logged =
@@ -23,7 +26,9 @@ class File {
   }
   async bytes() {
     device.call('file.read');
-    return new Uint8Array(device.files.get(this.uri));
+    return new Uint8Array(
+      this.uri === USERS_OWN_FILE ? device.picked.bytes : device.files.get(this.uri),
+    );
   }
   write(content) {
     device.call('file.write');
@@ -101,8 +106,8 @@ module.exports = {
   },
 
   localAuthentication: {
-    hasHardwareAsync: async () => true,
-    isEnrolledAsync: async () => device.biometrics.enrolled,
+    SecurityLevel: { BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
+    getEnrolledLevelAsync: async () => (device.biometrics.enrolled ? 3 : 2),
     authenticateAsync: logged('biometrics', () => ({ success: device.biometrics.passes })),
   },
 
@@ -133,9 +138,13 @@ module.exports = {
       const { picked } = device;
       if (!picked || (type !== '*/*' && type !== picked.mimeType))
         return { canceled: true, assets: null };
-      const uri = 'file:///cache/DocumentPicker/picked';
-      device.files.set(uri, picked.bytes);
-      return { canceled: false, assets: [{ uri, mimeType: picked.mimeType }] };
+      const isIos = require('react-native').Platform.OS === 'ios';
+      const uri = isIos ? 'file:///tmp/Inbox/picked' : USERS_OWN_FILE;
+      if (isIos) device.files.set(uri, picked.bytes);
+      return {
+        canceled: false,
+        assets: [{ uri, size: picked.bytes.length, mimeType: picked.mimeType }],
+      };
     }),
   },
 
@@ -144,5 +153,8 @@ module.exports = {
     allowScreenCaptureAsync: logged('capture.allow'),
   },
 
-  backupExclusion: { excludeFolder: logged('excludeFolder') },
+  diaryPrivacy: {
+    excludeFolder: logged('excludeFolder'),
+    closeSystemSheets: logged('closeSystemSheets'),
+  },
 };

@@ -36,7 +36,7 @@ async function pressAndKill({ page, devtools }, button, doneText, delay) {
 async function killRounds(context, url, { rounds, seed }) {
   const random = seededRandom(seed);
   const end = new Date().toISOString().slice(0, 10);
-  // Large enough to spill SQLite's cache, so that a kill leaves the file itself half written.
+  // Large enough that many kills land in the commit or the VACUUM after it.
   const diaries = [1, 2].map((offset) => seededDiary({ seed: seed + offset, days: 800, end }));
   const tally = { save: { old: 0, new: 0 }, restore: { old: 0, new: 0 } };
 

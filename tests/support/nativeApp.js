@@ -40,6 +40,10 @@ class NativeApp extends AppSteps {
     };
     this.native.Linking.openURL = async (url) => device.call('openURL', url);
     require('../../src/store/startupStore').launch();
+    await this.mount();
+  }
+
+  async mount() {
     this.screen = this.rntl.render(require('react').createElement(require('../../App').App));
     await this.settle();
   }
@@ -175,6 +179,13 @@ class NativeApp extends AppSteps {
   async leaveFor(milliseconds) {
     await this.setAppState('background');
     await this.passTime(milliseconds);
+    await this.setAppState('active');
+  }
+
+  /** Jumps the clock, where passTime would run a day's worth of timers. */
+  async sleepUntilTomorrow() {
+    await this.setAppState('background');
+    jest.setSystemTime(Date.now() + 24 * 3600_000);
     await this.setAppState('active');
   }
 

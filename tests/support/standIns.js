@@ -12,8 +12,8 @@ jest.mock('expo-document-picker', () => mockExpo.documentPicker);
 jest.mock('expo-screen-capture', () => mockExpo.screenCapture);
 jest.mock('expo', () => ({
   requireOptionalNativeModule: (name) =>
-    name === 'BackupExclusion' && require('react-native').Platform.OS === 'ios'
-      ? mockExpo.backupExclusion
+    name === 'DiaryPrivacy' && require('react-native').Platform.OS === 'ios'
+      ? mockExpo.diaryPrivacy
       : null,
 }));
 
@@ -34,6 +34,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({
   __esModule: true,
   default: () => null,
+}));
+
+jest.mock('react-native-gifted-charts', () => ({ LineChart: 'LineChart' }));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  default: { View: 'View' },
+  FadeIn: { duration: () => ({ withInitialValues: () => ({}) }) },
 }));
 
 beforeEach(() => device.reset());
