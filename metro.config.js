@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// On two cores, the default leaves one idle.
+config.maxWorkers = Math.max(2, config.maxWorkers ?? 0);
+
 // SQLite in the browser.
 config.resolver.assetExts.push('wasm');
 

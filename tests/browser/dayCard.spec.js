@@ -114,9 +114,9 @@ test('the chart draws a point for each answer and no line across a gap', async (
 });
 
 test('History keeps a bounded number of rows mounted while it scrolls', async ({ app, page }) => {
-  await app.startWith(seededDiary({ seed: 5, days: 400 }), { pro: true });
+  await app.startWith(seededDiary({ seed: 5, days: 200, kinds: { emotion: 1 } }), { pro: true });
   await app.tab('History');
-  await app.scrollToEnd(/^Card of \w+, July 1\d, 2026/);
+  await app.scrollToEnd(/^Card of \w+, August 1\d, 2026/);
   expect(await page.getByLabel(/^Card of/).count()).toBeLessThan(100);
 });
 

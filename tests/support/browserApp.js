@@ -89,7 +89,7 @@ class BrowserApp extends AppSteps {
   async scrollToEnd(rowName) {
     await expect(async () => {
       await this.page.mouse.move(195, 500);
-      await this.page.mouse.wheel(0, 300);
+      await this.page.mouse.wheel(0, 600);
       await expect(this.control('button', rowName).first()).toBeVisible({ timeout: 200 });
     }).toPass({ intervals: [0], timeout: 15_000 });
   }

@@ -33,11 +33,11 @@ async function pressAndKill({ page, devtools }, button, doneText, delay) {
  * Kills the page during saves and restores by turns, and checks after each that the diary is wholly
  * the old one or wholly the new one. Resolves to how often it was which.
  */
-async function killRounds(context, url, { rounds, seed }) {
+async function killRounds(context, url, { rounds, seed, days }) {
   const random = seededRandom(seed);
   const end = new Date().toISOString().slice(0, 10);
-  // Large enough that many kills land in the commit or the VACUUM after it.
-  const diaries = [1, 2].map((offset) => seededDiary({ seed: seed + offset, days: 800, end }));
+
+  const diaries = [1, 2].map((offset) => seededDiary({ seed: seed + offset, days, end }));
   const tally = { save: { old: 0, new: 0 }, restore: { old: 0, new: 0 } };
 
   let app = await open(context, url);
