@@ -11,12 +11,14 @@
     <meta name="google" content="notranslate" />
     <title>%WEB_TITLE%</title>
     <style>
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; background: #0d0d1a; }
-      #root { display: flex; }
-      textarea { field-sizing: content; scroll-margin-bottom: 64px; }
+           html, body, #root { height: 100%; }
+           body { overflow: hidden; background: #0d0d1a; }
+           #root { display: flex; }
+           textarea { field-sizing: content; scroll-margin-bottom: 64px; }
+           /* Or a chart's points at 0 are cut in half. */
+      svg { overflow: visible !important; }
       [role='dialog']:focus { outline: none; }
-      @media (prefers-reduced-motion: reduce) { * { animation: none !important; } }
+           @media (prefers-reduced-motion: reduce) { * { animation: none !important; } }
     </style>
   </head>
   <body>

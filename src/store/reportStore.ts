@@ -24,6 +24,8 @@ interface ReportState {
   /** As typed. */
   custom: DayRange;
   options: DocumentOptions;
+  /** The charted items, kept from one range to the next. Null until the user chooses. */
+  trendIds: string[] | null;
   report: Report | null;
   /** While true, `report` may be out of date and must not be printed. */
   isReading: boolean;
@@ -33,6 +35,7 @@ interface ReportState {
   choosePreset: (preset: RangePreset) => void;
   editCustom: (changes: Partial<DayRange>) => void;
   setOptions: (changes: Partial<DocumentOptions>) => void;
+  chooseTrends: (trendIds: string[]) => void;
   refresh: () => Promise<void>;
   send: (how: 'print' | 'share', document: ReportDocument) => Promise<void>;
 }
@@ -63,6 +66,7 @@ export const useReportStore = create<ReportState>()((set, get) => {
     preset: 'week',
     custom: { start: '', end: '' },
     options: { name: '', topic: '', includeNotes: true, includeChains: false },
+    trendIds: null,
     report: null,
     isReading: false,
     readFailure: null,
@@ -80,6 +84,8 @@ export const useReportStore = create<ReportState>()((set, get) => {
     },
     editCustom: (changes) => startReport({ custom: { ...get().custom, ...changes } }),
     setOptions: (changes) => set({ options: { ...get().options, ...changes } }),
+
+    chooseTrends: (trendIds) => set({ trendIds }),
 
     async refresh() {
       const thisRead = ++latestRead;

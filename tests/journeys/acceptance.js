@@ -70,7 +70,9 @@ module.exports = (test) => {
   test('check 5: 14 days shows 10 logged, 4 missing and the deltas', async (app) => {
     await app.startWith(sample, { pro: true });
     await app.tab('Reports');
+    await app.tap('Joy trend, emotion', 'checkbox');
     await app.tap('14 days', 'radio');
+    await app.find('img', /^Joy by day\. Dec 24: 0, Dec 25: 5/);
     await app.see('10 logged');
     await app.see('4 missing');
     await app.see('2 drafts');

@@ -19,6 +19,11 @@ export function CoveragePanel({
     [current.missingDays.length, 'missing'],
     [drafts, drafts === 1 ? 'draft' : 'drafts'],
   ] as const;
+  const remarks = [
+    `Previous period, ${rangeWithYear(previous)}: ${wordCoverage(previous)}.`,
+    `Change: ${coverageChange}.`,
+    coverageNote,
+  ];
   return (
     <Panel>
       <AppText variant="row">{rangeWithYear(current)}</AppText>
@@ -32,10 +37,16 @@ export function CoveragePanel({
           </AppText>
         ))}
       </View>
-      <AppText variant="small" color="secondary">
-        Previous period, {rangeWithYear(previous)}: {wordCoverage(previous)}. Change:{' '}
-        {coverageChange}. {coverageNote}
-      </AppText>
+      <View style={layout.tight}>
+        {remarks.map(
+          (remark) =>
+            remark && (
+              <AppText key={remark} variant="small" color="secondary">
+                {remark}
+              </AppText>
+            ),
+        )}
+      </View>
     </Panel>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { KIND_WORDS } from '../../domain/items/itemWording';
 import { kindColors } from '../../lib/theme';
@@ -13,14 +12,20 @@ const CHOSEN_MAX = 3;
 
 interface Props {
   report: Report;
+  /** Null until the user chooses. */
+  chosen: string[] | null;
+  onChoose: (itemIds: string[]) => void;
 }
 
 /** One small chart for each chosen item: lines on shared axes would hide each other's zeros. */
-export function TrendsPanel({ report: { trends, days } }: Props) {
-  const [chosenIds, setChosenIds] = useState(trends.slice(0, 1).map((trend) => trend.itemId));
+export function TrendsPanel({ report: { trends, days }, chosen, onChoose }: Props) {
+  const offeredIds = trends.map((trend) => trend.itemId);
+  const chosenIds = chosen?.filter((id) => offeredIds.includes(id)) ?? offeredIds.slice(0, 1);
   const toggle = (id: string) =>
-    setChosenIds((ids) =>
-      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id].slice(-CHOSEN_MAX),
+    onChoose(
+      chosenIds.includes(id)
+        ? chosenIds.filter((other) => other !== id)
+        : [...chosenIds, id].slice(-CHOSEN_MAX),
     );
 
   return (

@@ -25,7 +25,10 @@ const textUpTo = (limit: number) =>
 
 const id = z.guid();
 const day = z.string().check(z.refine(isRealDay));
-const instant = z.iso.datetime();
+const instant = z.pipe(
+  z.iso.datetime({ offset: true }),
+  z.transform((time) => (time.endsWith('Z') ? time : new Date(time).toISOString())),
+);
 const text = textUpTo(Infinity);
 const label = textUpTo(LABEL_MAX).check(
   z.refine((value) => value !== '' && value === value.trim()),

@@ -4,7 +4,7 @@ import type { CardForm, CardLine, StoredCard } from '../../types/card';
 import type { Answer, Day, Entry, Instant, Item, SaveStatus } from '../../types/diary';
 import { answerOf, isAnswered, sameAnswer, UNANSWERED } from './answerRules';
 
-export function answerIn(form: CardForm, itemId: string): Answer {
+function answerIn(form: CardForm, itemId: string): Answer {
   return form.answers[itemId] ?? UNANSWERED;
 }
 

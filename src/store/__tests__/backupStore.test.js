@@ -130,3 +130,9 @@ test('an envelope that is altered, or asks for too much memory, is refused', asy
   await app.backup.submitPassphrase('release one café');
   expect(app.backup.step.problem).toBe('The passphrase is wrong, or the file was altered.');
 });
+
+test('times written with an offset restore as the same instants', async () => {
+  const app = await launchStores();
+  await app.restore(JSON.stringify(sample).replaceAll('T21:30:00.000Z', 'T22:30:00+01:00'));
+  expect(rowsOf(await app.exported())).toEqual(rowsOf(sample));
+});

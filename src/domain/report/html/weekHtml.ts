@@ -58,7 +58,8 @@ function noteStart(note: string): string | null {
   const characters = Array.from(note.trim());
   if (characters.length <= NOTE_START_LENGTH && !characters.includes('\n')) return null;
   const start = characters.slice(0, NOTE_START_LENGTH).join('');
-  return start.replace(/\n[^]*|\s+\S*$/, '');
+  const wholeWords = start.replace(/\n[^]*|\s+\S*$/, '');
+  return wholeWords.replace(/[\s.,]+$/, '');
 }
 
 function noteCell({ note, status }: WeekDay): Markup {
