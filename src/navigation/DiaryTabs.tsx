@@ -8,7 +8,8 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/ui/Icon';
+import type { IconName } from '../components/ui/Icon';
+import { TabSymbol } from '../components/ui/TabSymbol';
 import { colors } from '../lib/theme';
 import { TodayScreen } from '../screens/card/TodayScreen';
 import { useReportStore } from '../store/reportStore';
@@ -22,11 +23,11 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const TAB_BAR_HEIGHT = 56;
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
-  Today: 'notebook-edit',
-  History: 'calendar-month',
-  Chains: 'link-box-variant',
-  Reports: 'chart-box',
-  Settings: 'cog',
+  Today: 'edit',
+  History: 'calendar',
+  Chains: 'link',
+  Reports: 'bar-chart-2',
+  Settings: 'settings',
 };
 
 const THEME = {
@@ -87,13 +88,7 @@ export function DiaryTabs({ readPlace, onMove }: Props) {
           tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
           tabBarAllowFontScaling: false,
           tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-          tabBarIcon: ({ focused }) => (
-            <Icon
-              name={focused ? ICONS[name] : (`${ICONS[name]}-outline` as IconName)}
-              color={focused ? 'accent' : 'faint'}
-              size={24}
-            />
-          ),
+          tabBarIcon: ({ focused }) => <TabSymbol icon={ICONS[name]} isOpen={focused} />,
         })}
       >
         <Tabs.Screen name="Today" component={TodayScreen} />

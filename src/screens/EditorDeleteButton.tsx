@@ -27,12 +27,7 @@ export function EditorDeleteButton<Form, Stored>({
 
   return (
     <>
-      <Button
-        look="danger"
-        icon="trash-can-outline"
-        title="Delete"
-        onPress={() => setIsAsking(true)}
-      />
+      <Button look="danger" icon="trash-2" title="Delete" onPress={() => setIsAsking(true)} />
       {isAsking && (
         <ConfirmDialog
           title={`Delete this ${noun}?`}

@@ -31,7 +31,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   default: 'BottomSheet',
   BottomSheetScrollView: 'View',
 }));
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({
+jest.mock('@expo/vector-icons/Feather', () => ({
   __esModule: true,
   default: () => null,
 }));

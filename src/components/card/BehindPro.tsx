@@ -10,7 +10,7 @@ interface Props {
 export function BehindPro({ wasJustSaved, onUnlock }: Props) {
   return (
     <EmptyState
-      icon="lock-outline"
+      icon="lock"
       title={wasJustSaved ? 'Saved' : 'This day opens with Pro'}
       detail={FREE_LIMIT_WORDS.history}
     >

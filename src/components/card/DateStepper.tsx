@@ -34,7 +34,7 @@ export function DateStepper({ date, today, earliest, onChange }: Props) {
           <AppText variant="row" color="secondary">
             {nearby ? `${nearby}, ${dateWithYear(date)}` : dateWithYear(date)}
           </AppText>
-          <Icon name="calendar-month-outline" color="accent" size={18} />
+          <Icon name="calendar" color="accent" size={18} />
         </View>
       </Tap>
       <View style={styles.arrows}>

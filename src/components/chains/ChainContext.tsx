@@ -33,7 +33,7 @@ export function ChainContext({ form, stored, items, today, onChange }: Props) {
       <AppText variant="row">Day</AppText>
       <View style={layout.spread}>
         <Button
-          icon="calendar-month-outline"
+          icon="calendar"
           title={form.date ? dateWithYear(form.date) : 'Choose a day'}
           onPress={() => setIsPicking(true)}
         />

@@ -44,11 +44,7 @@ export function LinkEditor({ text, index, count, isChangePoint, ...on }: Props) 
         />
         <View style={layout.row}>
           <MoveButtons name={name} index={index} count={count} onMove={on.onMove} />
-          <IconButton
-            icon="trash-can-outline"
-            spokenName={`Delete ${name}`}
-            onPress={on.onDelete}
-          />
+          <IconButton icon="trash-2" spokenName={`Delete ${name}`} onPress={on.onDelete} />
         </View>
       </View>
     </Panel>

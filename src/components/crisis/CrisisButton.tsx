@@ -5,5 +5,5 @@ interface Props {
 }
 
 export function CrisisButton({ onPress }: Props) {
-  return <Button look="link" color="aqua" icon="lifebuoy" title="Crisis help" onPress={onPress} />;
+  return <Button look="link" color="aqua" icon="life-buoy" title="Crisis help" onPress={onPress} />;
 }

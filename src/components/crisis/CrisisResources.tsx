@@ -21,7 +21,7 @@ export function CrisisResources({ failure, onCall, onText, onClose }: Props) {
         <AppText variant="row">
           If you are in immediate danger, call 911 or your local emergency services.
         </AppText>
-        <Button icon="phone-outline" title="Call 911" onPress={() => onCall('911')} />
+        <Button icon="phone" title="Call 911" onPress={() => onCall('911')} />
       </View>
       <View style={layout.stack}>
         <View>
@@ -31,13 +31,8 @@ export function CrisisResources({ failure, onCall, onText, onClose }: Props) {
           </AppText>
         </View>
         <ButtonRow>
-          <Button
-            look="primary"
-            icon="phone-outline"
-            title="Call 988"
-            onPress={() => onCall('988')}
-          />
-          <Button icon="message-text-outline" title="Text 988" onPress={() => onText('988')} />
+          <Button look="primary" icon="phone" title="Call 988" onPress={() => onCall('988')} />
+          <Button icon="message-square" title="Text 988" onPress={() => onText('988')} />
         </ButtonRow>
       </View>
       <View style={layout.stack}>
@@ -48,7 +43,7 @@ export function CrisisResources({ failure, onCall, onText, onClose }: Props) {
           </AppText>
         </View>
         <Button
-          icon="message-text-outline"
+          icon="message-square"
           title="Text HOME to 741741"
           onPress={() => onText('741741', 'HOME')}
         />

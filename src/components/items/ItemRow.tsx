@@ -24,12 +24,8 @@ export function ItemRow({ label, index, count, onRename, onArchive, onMove }: Pr
       </AppText>
       <View style={styles.actions}>
         <MoveButtons name={label} index={index} count={count} onMove={onMove} />
-        <IconButton icon="pencil-outline" spokenName={`Rename ${label}`} onPress={onRename} />
-        <IconButton
-          icon="archive-arrow-down-outline"
-          spokenName={`Archive ${label}`}
-          onPress={onArchive}
-        />
+        <IconButton icon="edit-2" spokenName={`Rename ${label}`} onPress={onRename} />
+        <IconButton icon="archive" spokenName={`Archive ${label}`} onPress={onArchive} />
       </View>
     </View>
   );

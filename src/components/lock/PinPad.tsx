@@ -62,7 +62,7 @@ export function PinPad({ problem, countdown, disabled, onSubmit }: Props) {
           onPress={() => setPin(pin.slice(0, -1))}
           style={styles.key}
         >
-          <Icon name="backspace-outline" color="text" size={24} />
+          <Icon name="delete" color="text" size={24} />
         </Tap>
         {digitKey('0')}
         <Tap

@@ -47,7 +47,7 @@ export function RangePicker({ preset, custom, today, problem, onPreset, onCustom
               />
             </View>
             <IconButton
-              icon="calendar-month-outline"
+              icon="calendar"
               spokenName={`Pick the ${side} on a calendar`}
               onPress={() => setPicking(side)}
             />

@@ -7,17 +7,17 @@ import { Panel } from '../ui/Panel';
 
 const POINTS: [IconName, string, string][] = [
   [
-    'notebook-outline',
+    'book-open',
     'For self-tracking',
     'Use it to record your days and talk them over with your care team. It gives no medical advice, diagnosis or treatment.',
   ],
   [
-    'lifebuoy',
+    'life-buoy',
     'Nobody monitors it',
     'In immediate danger, call 911 or your local emergency services.',
   ],
   [
-    'shield-lock-outline',
+    'shield',
     'It stays on this device',
     'There is no account and no cloud copy. A lost phone means a lost diary, unless you make a backup in Settings.',
   ],

@@ -52,7 +52,7 @@ export function ExportForm({ onExport }: Props) {
           />
         </>
       )}
-      <Button icon="export-variant" title="Export backup" onPress={submit} />
+      <Button icon="share" title="Export backup" onPress={submit} />
     </>
   );
 }

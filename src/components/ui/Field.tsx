@@ -8,6 +8,8 @@ import { layout } from './layout';
 import { Message } from './Message';
 
 const COUNTER_FROM = 0.9;
+// Paper animates its floating label after every key, even when there is no such label.
+const NO_ANIMATION = { animation: { scale: 0 } };
 
 interface Props extends Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'theme'> {
   label: string;
@@ -31,6 +33,7 @@ export function Field({ label, showsLabel = true, problem, limit, style, ...inpu
       <TextInput
         mode="outlined"
         dense
+        theme={NO_ANIMATION}
         aria-label={label}
         autoComplete="off"
         importantForAutofill="no"

@@ -1,8 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import Feather from '@expo/vector-icons/Feather';
 import { View } from 'react-native';
 import { colors, type ColorName } from '../../lib/theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof Feather.glyphMap;
 
 interface Props {
   name: IconName;
@@ -14,7 +14,7 @@ interface Props {
 export function Icon({ name, color = 'secondary', size = 20 }: Props) {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons name={name} size={size} color={colors[color]} />
+      <Feather name={name} size={size} color={colors[color]} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function IconButton({ icon, spokenName, onPress, disabled }: Props) {
       disabled={disabled}
       style={styles.button}
     >
-      <Icon name={icon} color="text" size={24} />
+      <Icon name={icon} color="text" size={22} />
     </Tap>
   );
 }

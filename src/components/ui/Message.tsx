@@ -5,9 +5,9 @@ import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
-  problem: { icon: 'alert-circle-outline', color: 'coral', role: 'alert' },
+  problem: { icon: 'alert-circle', color: 'coral', role: 'alert' },
   done: { icon: 'check', color: 'accent', role: 'status' },
-  note: { icon: 'pencil-outline', color: 'amber', role: undefined },
+  note: { icon: 'clock', color: 'amber', role: undefined },
 } as const;
 
 interface Props {

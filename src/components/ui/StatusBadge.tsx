@@ -7,10 +7,10 @@ import { Icon, type IconName } from './Icon';
 
 /** Each mark has its own shape as well as its colour. */
 export const MARKS: Record<DayMark, { icon: IconName; color: ColorName; word: string }> = {
-  complete: { icon: 'check-circle', color: 'accent', word: STATUS_WORDS.complete },
-  draft: { icon: 'circle-half-full', color: 'amber', word: STATUS_WORDS.draft },
-  missing: { icon: 'circle-outline', color: 'faint', word: STATUS_WORDS.missing },
-  behindPro: { icon: 'lock-outline', color: 'lavender', word: 'Unlock with Pro' },
+  complete: { icon: 'check', color: 'accent', word: STATUS_WORDS.complete },
+  draft: { icon: 'edit-2', color: 'amber', word: STATUS_WORDS.draft },
+  missing: { icon: 'circle', color: 'faint', word: STATUS_WORDS.missing },
+  behindPro: { icon: 'lock', color: 'lavender', word: 'Unlock with Pro' },
 };
 
 interface Props {

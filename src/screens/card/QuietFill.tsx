@@ -35,7 +35,7 @@ export function QuietFill({ date, kind, lines, quiet }: Props) {
   const title = action === 'undo' ? 'Undo' : `Rest are ${wordAnswer(kind, quiet)}`;
   return (
     <Button
-      icon={action === 'undo' ? 'undo' : 'check-all'}
+      icon={action === 'undo' ? 'rotate-ccw' : 'check'}
       title={title}
       spokenName={`${title}, ${KIND_WORDS[kind].title}`}
       disabled={action === null}

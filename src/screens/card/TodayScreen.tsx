@@ -16,11 +16,7 @@ function YesterdayOffer({ date, onOpen }: { date: Day; onOpen: (date: Day) => vo
   const { record } = useOpenCard(date);
   if (!record || record.card?.status === 'complete') return null;
   return (
-    <Button
-      icon="weather-night"
-      title="Still up? Open yesterday’s card"
-      onPress={() => onOpen(date)}
-    />
+    <Button icon="moon" title="Still up? Open yesterday’s card" onPress={() => onOpen(date)} />
   );
 }
 
@@ -36,7 +32,7 @@ export function TodayScreen() {
   return (
     <DayCardScreen date={date} onChangeDate={show}>
       {date !== today && (
-        <Button icon="calendar-today" title="Go to today’s card" onPress={() => show(today)} />
+        <Button icon="calendar" title="Go to today’s card" onPress={() => show(today)} />
       )}
       {date === today && isSmallHours && (
         <YesterdayOffer date={shiftDay(today, -1)} onOpen={show} />

@@ -48,7 +48,7 @@ export function ChainListScreen() {
       {(failure !== null || rows === null) && <Pending failure={failure} onRetry={refresh} />}
       {failure === null && rows?.length === 0 && (
         <EmptyState
-          icon="link-variant"
+          icon="link"
           title="Start a chain."
           detail="Trace what led up to a behavior, and find the point where it could go differently."
         />

@@ -22,7 +22,7 @@ export function LockScreen() {
     <GatePage title="Locked" subtitle="Enter your PIN to open the diary.">
       <PinCheck onSubmit={unlockWithPin} />
       {usesBiometrics && isReadable && (
-        <Button icon="fingerprint" title="Use face or fingerprint" onPress={unlockWithBiometrics} />
+        <Button icon="unlock" title="Use face or fingerprint" onPress={unlockWithBiometrics} />
       )}
       <Button
         look="link"

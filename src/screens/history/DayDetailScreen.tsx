@@ -51,7 +51,7 @@ export function DayDetailScreen({
         />
         <Button
           look="primary"
-          icon="pencil-outline"
+          icon="edit-2"
           title="Edit"
           onPress={() => navigation.navigate('EditCard', { date })}
         />

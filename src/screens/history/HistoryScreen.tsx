@@ -50,7 +50,7 @@ export function HistoryScreen() {
       {(failure !== null || days === null) && <Pending failure={failure} onRetry={refresh} />}
       {failure === null && days?.length === 0 && (
         <EmptyState
-          icon="notebook-edit-outline"
+          icon="edit"
           title="Fill in today's card."
           detail="The days you save will be listed here."
         >

@@ -18,7 +18,7 @@ export function NoticeBanner() {
         <View style={layout.fill}>
           <Message text={failure} />
         </View>
-        <IconButton icon="close" spokenName="Dismiss" onPress={dismiss} />
+        <IconButton icon="x" spokenName="Dismiss" onPress={dismiss} />
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ export function PrivacyCover() {
   if (!hasLock || isInFront) return null;
   return (
     <View testID="privacy-cover" style={[StyleSheet.absoluteFill, styles.cover]}>
-      <Icon name="lock-outline" color="faint" size={40} />
+      <Icon name="lock" color="faint" size={40} />
     </View>
   );
 }

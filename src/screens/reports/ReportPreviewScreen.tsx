@@ -34,14 +34,14 @@ export function ReportPreviewScreen() {
       <Message text={sendFailure} />
       <ButtonRow>
         <Button
-          icon="printer-outline"
+          icon="printer"
           title="Print"
           disabled={isSending}
           onPress={() => send('print', document)}
         />
         <Button
           look="primary"
-          icon="export-variant"
+          icon="share"
           title="Share PDF"
           disabled={isSending}
           onPress={() => send('share', document)}

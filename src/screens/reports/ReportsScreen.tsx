@@ -50,7 +50,7 @@ export function ReportsScreen() {
   const preview = (
     <Button
       look="primary"
-      icon="file-document-outline"
+      icon="file-text"
       title="Preview"
       disabled={problem !== null}
       onPress={() => navigation.navigate('ReportPreview')}

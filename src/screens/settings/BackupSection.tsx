@@ -34,7 +34,7 @@ export function BackupSection() {
           />
         )}
         <ExportForm onExport={exportBackup} />
-        <Button icon="backup-restore" title="Restore backup" onPress={pickBackup} />
+        <Button icon="download" title="Restore backup" onPress={pickBackup} />
         <Message text={failure} />
         <Message tone="done" text={result} />
       </Panel>

@@ -41,7 +41,7 @@ export function SettingsScreen() {
           />
           <Button
             look="danger"
-            icon="trash-can-outline"
+            icon="trash-2"
             title="Erase all data"
             onPress={() => setIsErasing(true)}
           />
