@@ -3,7 +3,7 @@ const { expect } = require('@playwright/test');
 const sample = require('../fixtures/four-weeks.json');
 const { test } = require('../support/browserTest');
 
-const LONG_LABEL = 'Overwhelmed and unable to start anything';
+const LONG_LABEL = 'Overwhelmed/hopeless, unable to start it';
 
 /** Visits every screen and dialog, calling `check` with its name. */
 async function tour(app, check) {

@@ -15,5 +15,5 @@ const tints = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
 const styles = StyleSheet.create({
-  base: { flexShrink: 1, textAlign: 'left' },
+  base: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
 });
