@@ -26,6 +26,10 @@ export function rangeLength({ start, end }: DayRange): number {
   return (toUtcDate(end).getTime() - toUtcDate(start).getTime()) / UTC_DAY_MS + 1;
 }
 
+export function isWithin({ start, end }: DayRange, day: Day | null): boolean {
+  return day !== null && day >= start && day <= end;
+}
+
 export function daysIn(range: DayRange): Day[] {
   return Array.from({ length: rangeLength(range) }, (_, offset) => shiftDay(range.start, offset));
 }

@@ -5,7 +5,7 @@ import { readChainsIn } from '../data/repositories/chainRepository';
 import { mayReportOnAnyRange } from '../domain/access/accessRules';
 import { buildReport } from '../domain/report/buildReport';
 import {
-  previousRange,
+  bothPeriodsOf,
   rangeFor,
   rangeProblem,
   type RangePreset,
@@ -41,7 +41,7 @@ interface ReportState {
 }
 
 async function readReport(sql: Sql, range: DayRange, today: Day): Promise<Report> {
-  const bothPeriods = { start: previousRange(range).start, end: range.end };
+  const bothPeriods = bothPeriodsOf(range);
   return buildReport({
     range,
     today,

@@ -19,6 +19,8 @@ export const SKILL_MODULES = [
   'interpersonal',
 ] as const;
 export type SkillModule = (typeof SKILL_MODULES)[number];
+/** How skills are grouped, in order. Null is for skills with no module. */
+export const SKILL_SECTIONS = [...SKILL_MODULES, null];
 
 export const MED_STATUSES = ['taken', 'missed', 'partial'] as const;
 export type MedStatus = (typeof MED_STATUSES)[number];

@@ -1,5 +1,5 @@
 import type { CardLine } from '../../types/card';
-import { SKILL_MODULES } from '../../types/diary';
+import { SKILL_SECTIONS } from '../../types/diary';
 import { moduleTitle } from '../items/itemWording';
 
 export const RECENT_SKILL_DAYS = 14;
@@ -17,7 +17,7 @@ export function skillGroups(lines: CardLine[], recentIds: string[]): SkillGroup[
   const others = lines.filter((line) => !recent.includes(line.itemId));
   return [
     { title: 'Recently used', lines: lines.filter((line) => recent.includes(line.itemId)) },
-    ...[...SKILL_MODULES, null].map((skillModule) => ({
+    ...SKILL_SECTIONS.map((skillModule) => ({
       title: moduleTitle(skillModule),
       lines: others.filter((line) => line.skillModule === skillModule),
     })),

@@ -1,4 +1,4 @@
-import { daysIn } from '../../lib/days';
+import { daysIn, isWithin } from '../../lib/days';
 import { groupBy } from '../../lib/lists';
 import { counted } from '../../lib/text';
 import type { StoredChain } from '../../types/chain';
@@ -10,7 +10,7 @@ import { wordCoverageChange, wordFigures } from './figureWording';
 import { highlights } from './highlights';
 import { itemFigures } from './itemFigures';
 import { labelUses } from './labelUses';
-import { previousRange } from './rangeRules';
+import { bothPeriodsOf, previousRange } from './rangeRules';
 import { weeklyTables } from './weeklyTables';
 
 const SECTION_ORDER: ItemKind[] = ['target', 'urge', 'emotion', 'skill', 'medication'];
@@ -26,10 +26,6 @@ export interface ReportSource {
   /** In date order. */
   entries: Entry[];
   chains: StoredChain[];
-}
-
-function isWithin({ start, end }: DayRange, date: Day | null): boolean {
-  return date !== null && date >= start && date <= end;
 }
 
 function coverageOf(range: DayRange, cards: Map<Day, DayCard>): Coverage {
@@ -62,7 +58,7 @@ export function buildReport(source: ReportSource): Report {
   const current = coverageOf(range, cards);
   const previous = coverageOf(previousRange(range), cards);
 
-  const bothPeriods = { start: previous.start, end: current.end };
+  const bothPeriods = bothPeriodsOf(range);
   const shown = source.entries.filter((e) => isWithin(bothPeriods, e.date) && isShownEntry(e));
   const entriesByItem = groupBy(shown, (entry) => entry.itemId);
 

@@ -34,3 +34,8 @@ export function rangeProblem(range: DayRange, today: Day): string | null {
 export function previousRange(range: DayRange): DayRange {
   return rangeEndingOn(shiftDay(range.start, -1), rangeLength(range));
 }
+
+/** The range and the period that it is compared with, as one span. */
+export function bothPeriodsOf(range: DayRange): DayRange {
+  return { start: previousRange(range).start, end: range.end };
+}

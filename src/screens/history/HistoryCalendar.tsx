@@ -6,6 +6,7 @@ import { Panel } from '../../components/ui/Panel';
 import { StatusBadge } from '../../components/ui/StatusBadge';
 import { markOf, type DayMark } from '../../domain/history/historyRules';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { isWithin } from '../../lib/days';
 import { space } from '../../lib/theme';
 import { useClockStore } from '../../store/clockStore';
 import { useHistoryStore } from '../../store/historyStore';
@@ -26,9 +27,7 @@ export function HistoryCalendar({ onOpen }: Props) {
 
   // No marks until this month is read: an unread day is not a missing one.
   const mark = (date: Day) =>
-    read && date >= read.start && date <= read.end
-      ? markOf(date, read.days, span?.start ?? null, today)
-      : null;
+    read && isWithin(read, date) ? markOf(date, read.days, span?.start ?? null, today) : null;
 
   return (
     <Panel style={styles.panel}>

@@ -6,9 +6,9 @@ import { Field } from '../../components/ui/Field';
 import { RadioGroup } from '../../components/ui/RadioGroup';
 import { addTitle, KIND_WORDS, moduleTitle } from '../../domain/items/itemWording';
 import { useItemStore } from '../../store/itemStore';
-import { SKILL_MODULES } from '../../types/diary';
+import { SKILL_SECTIONS } from '../../types/diary';
 
-const MODULE_OPTIONS = [...SKILL_MODULES, null].map((value) => ({
+const MODULE_OPTIONS = SKILL_SECTIONS.map((value) => ({
   value,
   title: moduleTitle(value),
 }));

@@ -4,6 +4,8 @@ import { DayLinks } from '../../components/calendar/DayLinks';
 import { DocumentOptionsPanel } from '../../components/report/DocumentOptionsPanel';
 import { layout } from '../../components/ui/layout';
 import { Section } from '../../components/ui/Section';
+import { bothPeriodsOf } from '../../domain/report/rangeRules';
+import { isWithin } from '../../lib/days';
 import { useCardStore } from '../../store/cardStore';
 import { useReportStore } from '../../store/reportStore';
 import type { Day } from '../../types/diary';
@@ -13,12 +15,12 @@ interface Props {
   report: Report;
 }
 
-export function BeforePrinting({ report: { current, previous, chains } }: Props) {
+export function BeforePrinting({ report: { current, chains } }: Props) {
   const navigation = useNavigation();
   const options = useReportStore((state) => state.options);
   const setOptions = useReportStore((state) => state.setOptions);
-  const unsavedDays = useCardStore((state) => state.unsavedKeys).filter(
-    (day) => day >= previous.start && day <= current.end,
+  const unsavedDays = useCardStore((state) => state.unsavedKeys).filter((day) =>
+    isWithin(bothPeriodsOf(current), day),
   );
   const open = (date: Day) => navigation.navigate('EditCard', { date });
 

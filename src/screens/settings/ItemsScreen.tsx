@@ -14,7 +14,7 @@ import { activeItems } from '../../domain/items/itemRules';
 import { addTitle, KIND_WORDS, moduleTitle } from '../../domain/items/itemWording';
 import { kindColors } from '../../lib/theme';
 import { useItemStore } from '../../store/itemStore';
-import { ITEM_KINDS, SKILL_MODULES, type ItemKind } from '../../types/diary';
+import { ITEM_KINDS, SKILL_SECTIONS, type ItemKind } from '../../types/diary';
 
 const KIND_OPTIONS = ITEM_KINDS.map((value) => ({ value, title: KIND_WORDS[value].title }));
 
@@ -48,7 +48,7 @@ export function ItemsScreen() {
         onSelect={setKind}
       />
       {active.length === 0 && <AppText color="secondary">Nothing here yet. Add one below.</AppText>}
-      {[...SKILL_MODULES, null].map((skillModule) => {
+      {SKILL_SECTIONS.map((skillModule) => {
         const group = active.filter((item) => item.skillModule === skillModule);
         return (
           group.length > 0 && (
