@@ -9,16 +9,17 @@
     <meta name="color-scheme" content="dark" />
     <meta name="referrer" content="no-referrer" />
     <meta name="google" content="notranslate" />
+    <meta name="theme-color" content="#0d0d1a" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
-           html, body, #root { height: 100%; }
-           body { overflow: hidden; background: #0d0d1a; }
-           #root { display: flex; }
-           textarea { field-sizing: content; scroll-margin-bottom: 64px; }
-           /* Or a chart's points at 0 are cut in half. */
-      svg { overflow: visible !important; }
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; background: #0d0d1a; }
+      #root { display: flex; }
+      textarea { field-sizing: content; scroll-margin-bottom: 64px; }
       [role='dialog']:focus { outline: none; }
-           @media (prefers-reduced-motion: reduce) { * { animation: none !important; } }
+      @media (prefers-reduced-motion: reduce) { * { animation: none !important; } }
     </style>
   </head>
   <body>

@@ -4,7 +4,7 @@ const path = require('node:path');
 
 const ROOT = path.join(__dirname, '..');
 
-// Nothing here needs Expo's servers, so the commands work with no internet once installed.
+// Only Expo Go needs Expo's servers, so the other commands work with no internet once installed.
 const ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs a command in the project's folder, and ends this process if it fails. */
@@ -29,8 +29,11 @@ function installIfMissing() {
 
 module.exports = { ROOT, run, installIfMissing };
 
-// `node scripts/run.js <tool> [args]` runs one of the project's tools, installing first if need be.
+// `node scripts/run.js [--online] <tool> [args]` runs one of the project's tools, installing first
+// if need be. Offline, the Expo CLI hides its sign-in, which Expo Go on an iPhone asks for.
 if (require.main === module) {
+  const isOnline = process.argv[2] === '--online';
   installIfMissing();
-  run('npx', process.argv.slice(2));
+  if (isOnline) delete ENV.EXPO_OFFLINE;
+  run('npx', process.argv.slice(isOnline ? 3 : 2));
 }
