@@ -3,7 +3,6 @@ import { AppState } from 'react-native';
 import { useClockStore } from '../store/clockStore';
 import { useLockStore } from '../store/lockStore';
 import { usePreferencesStore } from '../store/preferencesStore';
-import { useTodayTabStore } from '../store/todayTabStore';
 
 const CLOCK_CHECK_MS = 10_000;
 
@@ -15,10 +14,9 @@ export function useAppLifecycle(): void {
     const { tick } = useClockStore.getState();
     const timer = setInterval(tick, CLOCK_CHECK_MS);
     function follow(appState: string) {
+      // The day first, so that whatever follows a return already knows it.
+      if (appState === 'active') tick();
       useLockStore.getState().noteAppState(appState);
-      if (appState !== 'active') return;
-      tick();
-      useTodayTabStore.getState().releaseCarriedOver();
     }
     const subscription = AppState.addEventListener('change', follow);
     // Android can rebuild the screens while the stores live on, and announce the return before now.

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { mayOpenDay } from '../domain/access/accessRules';
 import { hasWorkOn, useCardStore } from '../store/cardStore';
-import { useStartupStore } from '../store/startupStore';
 import type { Day } from '../types/diary';
 import { useAccess } from './useAccess';
 
@@ -11,12 +10,11 @@ export function useOpenCard(date: Day) {
   const mayOpen = useCardStore((state) => mayOpenDay(access, date, hasWorkOn(state, date)));
   const stored = useCardStore((state) => state.open[date]?.stored);
   const failure = useCardStore((state) => state.loadFailures[date] ?? null);
-  const isReady = useStartupStore((state) => state.phase === 'ready');
   const load = useCardStore((state) => state.load);
 
   useEffect(() => {
-    if (isReady && mayOpen && !stored) void load(date);
-  }, [date, isReady, load, mayOpen, stored]);
+    if (mayOpen && !stored) void load(date);
+  }, [date, load, mayOpen, stored]);
 
   return { mayOpen, record: mayOpen ? stored : undefined, failure, retry: () => load(date) };
 }

@@ -1,10 +1,11 @@
 /** Counts code points, as SQLite's length() does. */
 export function characterCount(text: string): number {
-  return Array.from(text).length;
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, ' ').length;
 }
 
 export function exceeds(text: string, limit: number): boolean {
-  return text.length > limit && characterCount(text) > limit;
+  // A character is one or two units, so only the lengths between need counting.
+  return text.length > limit && (text.length > 2 * limit || characterCount(text) > limit);
 }
 
 /** SQLite cuts text at a NUL and cannot hold half of a surrogate pair. */
@@ -24,4 +25,24 @@ export function lengthProblem(subject: string, text: string, limit: number): str
   if (!exceeds(text, limit)) return null;
   const extra = counted(characterCount(text) - limit, 'character');
   return `${subject} is ${extra} over the limit of ${formatNumber(limit)}.`;
+}
+
+/** Hebrew, Arabic and their neighbours, as the first letter. */
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*?(?=\p{L})[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+
+export interface Passage {
+  text: string;
+  direction: 'ltr' | 'rtl';
+}
+
+/** The text cut wherever one paragraph runs the other way from the one before it. */
+export function passagesOf(text: string): Passage[] {
+  const passages: Passage[] = [];
+  for (const line of text.split('\n')) {
+    const last = passages[passages.length - 1];
+    const direction = STARTS_RIGHT_TO_LEFT.test(line) ? 'rtl' : 'ltr';
+    if (last && (last.direction === direction || line.trim() === '')) last.text += `\n${line}`;
+    else passages.push({ text: line, direction });
+  }
+  return passages;
 }

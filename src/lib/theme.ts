@@ -26,6 +26,7 @@ export const kindColors: Record<ItemKind, ColorName> = {
   urge: 'amber',
   target: 'aqua',
   skill: 'accent',
+  amount: 'aqua',
   medication: 'lavender',
 };
 

@@ -4,25 +4,23 @@ import {
   NavigationContainer,
   StackActions,
   useNavigationContainerRef,
-  type NavigationState,
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../components/ui/Icon';
 import { TabSymbol } from '../components/ui/TabSymbol';
 import { colors } from '../lib/theme';
-import { TodayScreen } from '../screens/card/TodayScreen';
-import { useReportStore } from '../store/reportStore';
-import { recordScreen } from '../store/usage';
+import { withdrawProblem } from '../store/noticeStore';
+import { recordScreen } from '../store/telemetryEvents';
 import type { ScreenName } from '../types/telemetry';
-import type { TabRoutes } from './routes';
-import { TabScene } from './TabScene';
-import { ChainsStack, HistoryStack, ReportsStack, SettingsStack } from './TabStacks';
+import { usePlaceStore } from './placeStore';
+import { TAB_NAMES, type TabName, type TabRoutes } from './routes';
+import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const TAB_BAR_HEIGHT = 56;
 
-const ICONS: Record<keyof TabRoutes, IconName> = {
+const ICONS: Record<TabName, IconName> = {
   Today: 'edit',
   History: 'calendar',
   Chains: 'link',
@@ -43,25 +41,23 @@ const THEME = {
 };
 
 interface Props {
-  /** Where the user was before the lock took the tabs away. */
-  readPlace: () => NavigationState | undefined;
-  onMove: (state: NavigationState | undefined) => void;
+  firstTab: TabName;
+  onTab: (tab: TabName) => void;
 }
 
-export function DiaryTabs({ readPlace, onMove }: Props) {
-  const [initialState] = useState(readPlace);
+export function DiaryTabs({ firstTab, onTab }: Props) {
+  const [{ place, moveTo }] = useState(usePlaceStore.getState);
   const container = useNavigationContainerRef();
   const { bottom } = useSafeAreaInsets();
   // The name alone: a route's parameters hold dates and ids.
   const noteScreen = () => recordScreen(container.getCurrentRoute()?.name as ScreenName);
 
   // By hand, because popToTopOnBlur misses a stack that was restored after the lock.
-  function leave(tab: keyof TabRoutes) {
+  function leave(tab: TabName) {
     const stack = container.getRootState()?.routes.find((route) => route.name === tab)?.state;
     // A chain is often written with a look at History in between, so its editor stays open.
     if (stack?.index && tab !== 'Chains')
       container.dispatch({ ...StackActions.popToTop(), target: stack.key });
-    if (tab === 'Reports') useReportStore.getState().setOptions({ includeChains: false });
   }
 
   return (
@@ -69,19 +65,22 @@ export function DiaryTabs({ readPlace, onMove }: Props) {
       ref={container}
       theme={THEME}
       documentTitle={{ enabled: false }}
-      initialState={initialState}
+      initialState={place}
       onReady={noteScreen}
       onStateChange={(state) => {
-        onMove(state);
+        moveTo(state);
+        withdrawProblem();
         noteScreen();
       }}
     >
       <Tabs.Navigator
-        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-        screenListeners={({ route }) => ({ blur: () => leave(route.name) })}
+        initialRouteName={firstTab}
+        screenListeners={({ route }) => ({
+          focus: () => onTab(route.name),
+          blur: () => leave(route.name),
+        })}
         screenOptions={({ route: { name } }) => ({
           headerShown: false,
-
           tabBarAccessibilityLabel: name,
           tabBarInactiveTintColor: colors.faint,
           tabBarLabelPosition: 'below-icon',
@@ -91,11 +90,9 @@ export function DiaryTabs({ readPlace, onMove }: Props) {
           tabBarIcon: ({ focused }) => <TabSymbol icon={ICONS[name]} isOpen={focused} />,
         })}
       >
-        <Tabs.Screen name="Today" component={TodayScreen} />
-        <Tabs.Screen name="History" getComponent={() => HistoryStack} />
-        <Tabs.Screen name="Chains" getComponent={() => ChainsStack} />
-        <Tabs.Screen name="Reports" getComponent={() => ReportsStack} />
-        <Tabs.Screen name="Settings" getComponent={() => SettingsStack} />
+        {TAB_NAMES.map((name) => (
+          <Tabs.Screen key={name} name={name} component={TabStack} />
+        ))}
       </Tabs.Navigator>
     </NavigationContainer>
   );

@@ -1,9 +1,12 @@
 import type { LockIntent } from '../screens/settings/LockSetupScreen';
 import type { Day } from '../types/diary';
 
-export type TabRoutes = Record<'Today' | 'History' | 'Chains' | 'Reports' | 'Settings', undefined>;
+export const TAB_NAMES = ['Today', 'History', 'Chains', 'Reports', 'Settings'] as const;
+export type TabName = (typeof TAB_NAMES)[number];
+export type TabRoutes = Record<TabName, undefined>;
 
 export type StackRoutes = {
+  TodayCard: undefined;
   DayList: undefined;
   DayDetail: { date: Day };
   EditCard: { date: Day };

@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import { withDatabase } from '../data/db/connection';
 import { readDiary } from '../data/repositories/diaryRepository';
 import type { BackupJson } from '../domain/backup/backupReading';
@@ -12,6 +11,8 @@ import type { PickedFile } from '../types/files';
 import type { ErrorCode } from '../types/telemetry';
 import { attempt } from './attempt';
 import { useClockStore } from './clockStore';
+import { createDiaryStore } from './diaryLifetime';
+import { announce } from './noticeStore';
 import { usePreferencesStore } from './preferencesStore';
 import { replaceDiary } from './replaceDiary';
 import { systemSheetGuard } from './systemSheetGuard';
@@ -48,7 +49,7 @@ async function jsonIn(file: PickedFile): Promise<BackupJson> {
   }
 }
 
-export const useBackupStore = create<BackupState>()((set, get) => {
+export const useBackupStore = createDiaryStore<BackupState>((set, get) => {
   const showTask = (task: string) => (share: number) => {
     const { step } = get();
     const isNews = step.name !== 'working' || step.task !== task || share - step.share >= 0.02;
@@ -87,11 +88,26 @@ export const useBackupStore = create<BackupState>()((set, get) => {
     exportBackup: (passphrase) =>
       run('export', 'Reading the diary', async () => {
         const open = systemSheetGuard();
+        const {
+          analyticsOptOut,
+          reportName,
+          toTalkAbout,
+          sessionWeekday,
+          includeNotes,
+          reportPreset,
+        } = usePreferencesStore.getState();
         const backup: Backup = {
-          schemaVersion: 1,
+          schemaVersion: 2,
           exportedAt: currentInstant(),
           ...(await withDatabase((sql) => readDiary(sql, showAndPause('Reading the diary')))),
-          settings: { analyticsOptOut: usePreferencesStore.getState().analyticsOptOut },
+          settings: {
+            analyticsOptOut,
+            reportName,
+            toTalkAbout,
+            sessionWeekday,
+            includeNotes,
+            reportPreset,
+          },
         };
         let bytes = backupBytes(backup);
         if (passphrase !== null)
@@ -135,8 +151,13 @@ export const useBackupStore = create<BackupState>()((set, get) => {
       await run('restore', 'Restoring', async () => {
         const device = usePreferencesStore.getState();
         const analyticsOptOut = device.analyticsOptOut || step.backup.settings.analyticsOptOut;
-        await replaceDiary(step.backup, { ...device, analyticsOptOut }, showAndPause('Restoring'));
-        set({ result: `Restored ${describeBackup(step.backup)}.` });
+        const includeNotes = device.includeNotes && step.backup.settings.includeNotes;
+        await replaceDiary(
+          step.backup,
+          { ...device, ...step.backup.settings, analyticsOptOut, includeNotes },
+          showAndPause('Restoring'),
+        );
+        announce(`Restored ${describeBackup(step.backup)}.`);
         return IDLE;
       });
     },

@@ -1,10 +1,10 @@
-import { create } from 'zustand';
 import { withDatabase } from '../data/db/connection';
 import { readChainSummaries } from '../data/repositories/chainRepository';
 import { readUnsaved } from '../data/repositories/unsavedRepository';
 import { chainListRows } from '../domain/chains/chainRules';
 import type { ChainListRow } from '../types/chain';
 import { attempt } from './attempt';
+import { createDiaryStore } from './diaryLifetime';
 
 interface ChainListState {
   /** Null until the first read succeeds. */
@@ -13,7 +13,7 @@ interface ChainListState {
   refresh: () => Promise<void>;
 }
 
-export const useChainListStore = create<ChainListState>()((set) => ({
+export const useChainListStore = createDiaryStore<ChainListState>((set) => ({
   rows: null,
   failure: null,
   async refresh() {

@@ -1,4 +1,4 @@
-import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import type { StoreApi, UseBoundStore } from 'zustand';
 import { inTransaction, withDatabase, type Sql } from '../data/db/connection';
 import {
   deleteUnsaved,
@@ -9,6 +9,7 @@ import {
 } from '../data/repositories/unsavedRepository';
 import type { SaveStatus } from '../types/diary';
 import { attempt } from './attempt';
+import { createDiaryStore } from './diaryLifetime';
 
 export interface Editing<Form, Stored> {
   stored: Stored;
@@ -57,9 +58,10 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
   type Form = UnsavedForms[S];
   type Open = Editing<Form, Stored>;
   const { subject } = rules;
-  const waitingToKeep = new Set<string>();
 
-  return create<EditorState<Form, Stored>>()((set, get) => {
+  return createDiaryStore<EditorState<Form, Stored>>((set, get, diary) => {
+    const waitingToKeep = new Set<string>();
+
     function put(key: string, editing: Omit<Open, 'isDirty'>) {
       const isDirty = !rules.sameForm(editing.form, editing.baseline);
       set(({ open, unsavedKeys }) => ({
@@ -106,7 +108,7 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
     return {
       open: {},
       loadFailures: {},
-      unsavedKeys: [],
+      unsavedKeys: diary.unsavedKeys[subject],
 
       async load(key) {
         if (get().open[key] || !rules.mayOpen(key)) return;

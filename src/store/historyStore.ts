@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import { withDatabase, type Sql } from '../data/db/connection';
 import { ALL_DAYS, readLoggedSpan, readSummaries } from '../data/repositories/cardRepository';
 import type { ListedDay } from '../domain/history/historyRules';
@@ -6,6 +5,7 @@ import { monthOf, rangeLength, shiftDay } from '../lib/days';
 import type { Day, DayRange } from '../types/diary';
 import { attempt } from './attempt';
 import { mayOpenCard } from './cardStore';
+import { createDiaryStore } from './diaryLifetime';
 
 const PAGE_SIZE = 30;
 
@@ -29,7 +29,7 @@ async function readListed(sql: Sql, range: DayRange, limit: number): Promise<Lis
   );
 }
 
-export const useHistoryStore = create<HistoryState>()((set, get) => {
+export const useHistoryStore = createDiaryStore<HistoryState>((set, get) => {
   async function read(job: (sql: Sql) => Promise<void>) {
     const failure = await attempt('read', () => withDatabase(job));
     if (failure) set({ failure });

@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import { inTransaction } from '../data/db/connection';
 import { readItems, writeItems } from '../data/repositories/itemRepository';
 import { FREE_LIMIT_WORDS, mayActivate } from '../domain/access/accessRules';
@@ -8,8 +7,8 @@ import { Refusal } from '../lib/refusal';
 import { newId } from '../services/crypto/ids';
 import { currentInstant } from '../services/device/clockService';
 import type { Item, ItemKind } from '../types/diary';
-import { attempt } from './attempt';
-import { attemptOrNotify } from './noticeStore';
+import { attempt, attemptOrNotify } from './attempt';
+import { createDiaryStore } from './diaryLifetime';
 import { currentAccess, useProStore } from './proStore';
 
 interface ItemState {
@@ -36,7 +35,7 @@ function admitted(item: Item, items: Item[]): Item {
   return item;
 }
 
-export const useItemStore = create<ItemState>()((set, get) => {
+export const useItemStore = createDiaryStore<ItemState>((set, get, diary) => {
   /** Decides from the stored rows, not the screen's, so that quick taps build on each other. */
   async function change(item: Item, rowsToWrite: (stored: Item, items: Item[]) => Item[]) {
     const items = await inTransaction(async (sql) => {
@@ -54,7 +53,7 @@ export const useItemStore = create<ItemState>()((set, get) => {
   }
 
   return {
-    items: [],
+    items: diary.items,
     naming: null,
 
     startAdding(kind) {

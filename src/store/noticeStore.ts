@@ -1,22 +1,32 @@
-import { create } from 'zustand';
 import type { ErrorCode } from '../types/telemetry';
-import { attempt } from './attempt';
+import { createDiaryStore } from './diaryLifetime';
 
-/** Failures of work that has no place of its own on screen. */
+export type Notice =
+  | { tone: 'done'; text: string; undo?: () => void }
+  | { tone: 'problem'; text: string; code: ErrorCode };
+
+/** The latest result of work that has no place of its own on screen. */
 interface NoticeState {
-  failure: string | null;
-  dismiss: () => void;
+  notice: Notice | null;
+  show: (notice: Notice | null) => void;
 }
 
-export const useNoticeStore = create<NoticeState>()((set) => ({
-  failure: null,
-  dismiss: () => set({ failure: null }),
+export const useNoticeStore = createDiaryStore<NoticeState>((set) => ({
+  notice: null,
+  show: (notice) => set({ notice }),
 }));
 
-export async function attemptOrNotify(
-  code: ErrorCode,
-  work: () => Promise<unknown>,
-): Promise<void> {
-  const failure = await attempt(code, work);
-  if (failure) useNoticeStore.setState({ failure });
+/** Says that something worked. It goes by itself. */
+export function announce(text: string, undo?: () => void): void {
+  useNoticeStore.getState().show({ tone: 'done', text, undo });
+}
+
+export function dismissNotice(): void {
+  useNoticeStore.getState().show(null);
+}
+
+/** Takes down a problem that no longer holds: the one with this code, or any. */
+export function withdrawProblem(code?: ErrorCode): void {
+  const { notice } = useNoticeStore.getState();
+  if (notice?.tone === 'problem' && notice.code === (code ?? notice.code)) dismissNotice();
 }

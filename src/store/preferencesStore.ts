@@ -1,42 +1,34 @@
-import { create } from 'zustand';
 import { inTransaction } from '../data/db/connection';
 import { readPreferences, writePreferences } from '../data/repositories/preferencesRepository';
 import { currentInstant } from '../services/device/clockService';
 import { telemetry } from '../services/telemetry/telemetryService';
-import type { Preferences } from '../types/preferences';
-import { attemptOrNotify } from './noticeStore';
-
-export const FIRST_RUN_PREFERENCES: Preferences = {
-  lockMode: 'none',
-  proUnlocked: false,
-  analyticsOptOut: false,
-  disclaimerAcceptedAt: null,
-};
+import { FIRST_RUN_PREFERENCES, type Preferences } from '../types/preferences';
+import { attemptOrNotify } from './attempt';
+import { createDiaryStore } from './diaryLifetime';
 
 interface PreferencesState extends Preferences {
   acceptDisclaimer: () => Promise<void>;
   setAnalyticsOptOut: (analyticsOptOut: boolean) => Promise<void>;
 }
 
-export const usePreferencesStore = create<PreferencesState>()(() => ({
-  ...FIRST_RUN_PREFERENCES,
+export const usePreferencesStore = createDiaryStore<PreferencesState>((_set, _get, diary) => ({
+  ...diary.preferences,
   acceptDisclaimer: () =>
     attemptOrNotify('save', () => changePreferences({ disclaimerAcceptedAt: currentInstant() })),
   setAnalyticsOptOut: (analyticsOptOut) =>
     attemptOrNotify('save', () => changePreferences({ analyticsOptOut })),
 }));
 
-export function adoptPreferences(preferences: Preferences): void {
-  telemetry.setEnabled(!preferences.analyticsOptOut);
-  usePreferencesStore.setState(preferences);
-}
-
-/** The store changes only after the commit. */
-export async function changePreferences(changes: Partial<Preferences>): Promise<void> {
+/** The store changes only after the commit. A function is asked when the write's turn comes. */
+export async function changePreferences(
+  changes: Partial<Preferences> | (() => Partial<Preferences>),
+): Promise<void> {
   const changed = await inTransaction(async (sql) => {
-    const preferences = { ...FIRST_RUN_PREFERENCES, ...(await readPreferences(sql)), ...changes };
+    const latest = typeof changes === 'function' ? changes() : changes;
+    const preferences = { ...FIRST_RUN_PREFERENCES, ...(await readPreferences(sql)), ...latest };
     await writePreferences(sql, preferences);
     return preferences;
   });
-  adoptPreferences(changed);
+  telemetry.setEnabled(!changed.analyticsOptOut);
+  usePreferencesStore.setState(changed);
 }

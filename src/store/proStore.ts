@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import type { Access, ProFeature } from '../domain/access/accessRules';
 import { Refusal } from '../lib/refusal';
 import {
@@ -9,6 +8,9 @@ import {
 } from '../services/billing/billingService';
 import { attempt } from './attempt';
 import { useClockStore } from './clockStore';
+import { createDiaryStore } from './diaryLifetime';
+import { watchForLock } from './lockStore';
+import { announce, useNoticeStore } from './noticeStore';
 import { changePreferences, usePreferencesStore } from './preferencesStore';
 
 const STORE_TIMEOUT_MS = 4000;
@@ -19,9 +21,10 @@ interface ProState {
   product: Product | null;
   localOutcome: LocalOutcome;
   isBusy: boolean;
+  /** Shown in the prompt. */
   failure: string | null;
-  result: string | null;
-  offer: (reason: ProFeature | 'settings') => Promise<void>;
+  /** `goAhead` does what was asked for, once Pro is bought. */
+  offer: (reason: ProFeature | 'settings', goAhead?: () => unknown) => Promise<void>;
   dismiss: () => void;
   buy: () => Promise<void>;
   restorePurchase: () => Promise<void>;
@@ -43,12 +46,17 @@ function inTime<T>(request: Promise<T>): Promise<T> {
   });
 }
 
-export const useProStore = create<ProState>()((set, get) => {
+export const useProStore = createDiaryStore<ProState>((set, get) => {
+  let afterPurchase: (() => unknown) | undefined;
+
+  /** A failure shows in the prompt, or as a notice when that is closed. */
   async function askStore(work: (billing: BillingService) => Promise<void>) {
     if (get().isBusy) return;
-    set({ isBusy: true, failure: null, result: null });
+    set({ isBusy: true, failure: null });
+    const { show } = useNoticeStore.getState();
     const failure = await attempt('billing', () => work(localBilling(get().localOutcome)));
     set({ isBusy: false, failure });
+    if (failure && !get().prompt) show({ tone: 'problem', text: failure, code: 'billing' });
   }
 
   return {
@@ -57,9 +65,9 @@ export const useProStore = create<ProState>()((set, get) => {
     localOutcome: 'succeed',
     isBusy: false,
     failure: null,
-    result: null,
 
-    offer(reason) {
+    offer(reason, goAhead) {
+      afterPurchase = goAhead;
       set({ prompt: reason });
       return askStore(async (billing) => set({ product: await inTime(billing.getProduct()) }));
     },
@@ -67,21 +75,23 @@ export const useProStore = create<ProState>()((set, get) => {
 
     buy: () =>
       askStore(async (billing) => {
+        const hasLocked = watchForLock();
         const result = await inTime(billing.purchase());
         if (result === 'cancelled')
           throw new Refusal('The purchase was cancelled. Nothing was changed.');
         if (result === 'failed') throw new Refusal('The purchase failed. Nothing was changed.');
         await changePreferences({ proUnlocked: true });
+        const isStillWanted = get().prompt !== null && !hasLocked();
         set({ prompt: null });
+        announce('Pro is unlocked. Thank you.');
+        if (isStillWanted) afterPurchase?.();
       }),
 
     restorePurchase: () =>
       askStore(async (billing) => {
         const isOwned = await inTime(billing.restore());
         await changePreferences({ proUnlocked: isOwned });
-        set({
-          result: isOwned ? 'Your purchase was restored.' : 'The store has no purchase to restore.',
-        });
+        announce(isOwned ? 'Your purchase was restored.' : 'The store has no purchase to restore.');
       }),
 
     setLocalOutcome: (localOutcome) => set({ localOutcome }),

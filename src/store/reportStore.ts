@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import { withDatabase, type Sql } from '../data/db/connection';
 import { readDayCards, readEntries, readLoggedSpan } from '../data/repositories/cardRepository';
 import { readChainsIn } from '../data/repositories/chainRepository';
@@ -14,10 +13,11 @@ import { prepareDocument } from '../services/print/printService';
 import type { Day, DayRange } from '../types/diary';
 import type { DocumentOptions, Report, ReportDocument } from '../types/report';
 import { attempt } from './attempt';
+import { createDiaryStore } from './diaryLifetime';
 import { useItemStore } from './itemStore';
 import { currentAccess, useProStore } from './proStore';
 import { systemSheetGuard } from './systemSheetGuard';
-import { startTiming } from './usage';
+import { startTiming } from './telemetryEvents';
 
 interface ReportState {
   preset: RangePreset;
@@ -55,7 +55,7 @@ async function readReport(sql: Sql, range: DayRange, today: Day): Promise<Report
 
 let latestRead = 0;
 
-export const useReportStore = create<ReportState>()((set, get) => {
+export const useReportStore = createDiaryStore<ReportState>((set, get) => {
   /** Each new report starts without chains. */
   function startReport(changes: Partial<ReportState>) {
     set({ ...changes, report: null, options: { ...get().options, includeChains: false } });

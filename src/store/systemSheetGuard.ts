@@ -1,6 +1,6 @@
 import { Refusal } from '../lib/refusal';
 import type { ShowSheet } from '../types/files';
-import { useLockStore } from './lockStore';
+import { useLockStore, watchForLock } from './lockStore';
 
 function until(holds: () => boolean): Promise<void> {
   return new Promise((resolve) => {
@@ -19,8 +19,7 @@ function until(holds: () => boolean): Promise<void> {
  * lock screen, so if the diary locked in between, whoever holds the phone now gets nothing.
  */
 export function systemSheetGuard(): (show: ShowSheet) => Promise<void> {
-  const { timesLocked } = useLockStore.getState();
-  const hasLocked = () => useLockStore.getState().timesLocked !== timesLocked;
+  const hasLocked = watchForLock();
   return async (show) => {
     await until(() => useLockStore.getState().isInFront);
     if (hasLocked()) throw new Refusal('The diary locked before the file was ready. Try again.');

@@ -1,7 +1,8 @@
-import { create } from 'zustand';
 import type { Day } from '../types/diary';
 import { hasWorkOn, useCardStore } from './cardStore';
 import { useClockStore } from './clockStore';
+import { createDiaryStore } from './diaryLifetime';
+import { useLockStore } from './lockStore';
 
 /** Which day's card the Today tab shows. */
 interface TodayTabState {
@@ -14,7 +15,7 @@ interface TodayTabState {
   releaseCarriedOver: () => void;
 }
 
-export const useTodayTabStore = create<TodayTabState>()((set, get) => ({
+export const useTodayTabStore = createDiaryStore<TodayTabState>((set, get) => ({
   heldDate: null,
   isCarriedOver: false,
   show: (date) =>
@@ -26,6 +27,10 @@ export const useTodayTabStore = create<TodayTabState>()((set, get) => ({
     }
   },
 }));
+
+useLockStore.subscribe(({ returns }, before) => {
+  if (returns !== before.returns) useTodayTabStore.getState().releaseCarriedOver();
+});
 
 // A card with changes keeps its date across midnight; an untouched one moves on.
 useClockStore.subscribe(({ today }, before) => {

@@ -1,9 +1,10 @@
 import type { DiaryTables, Instant } from './diary';
+import type { SessionPrep } from './preferences';
 
 export interface Backup extends DiaryTables {
-  schemaVersion: 1;
+  schemaVersion: 1 | 2;
   exportedAt: Instant;
-  settings: { analyticsOptOut: boolean };
+  settings: SessionPrep & { analyticsOptOut: boolean };
 }
 
 export interface ScryptCost {
@@ -14,7 +15,7 @@ export interface ScryptCost {
 
 /** Binary fields are base64. The ciphertext ends with the 16-byte GCM tag. */
 export interface SealedBackup {
-  schemaVersion: 1;
+  schemaVersion: 1 | 2;
   kdf: ScryptCost & { name: 'scrypt'; salt: string };
   cipher: { name: 'AES-256-GCM'; nonce: string; ciphertext: string };
 }

@@ -9,7 +9,7 @@ export interface DayRange {
 }
 
 /** In the order of the day card's sections. */
-export const ITEM_KINDS = ['emotion', 'urge', 'target', 'skill', 'medication'] as const;
+export const ITEM_KINDS = ['emotion', 'urge', 'target', 'skill', 'amount', 'medication'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
 export const SKILL_MODULES = [
@@ -39,6 +39,10 @@ export interface Item {
   sortOrder: number;
   createdAt: Instant;
   skillModule: SkillModule | null;
+  /** The first day off the card. Null while active, and for an item archived in format 1. */
+  archivedOn: Day | null;
+  /** The item of the same kind whose place it took. */
+  replacesItemId: string | null;
 }
 
 export interface DayCard {
@@ -55,6 +59,7 @@ export interface Answer {
   acted: boolean | null;
   count: number | null;
   medStatus: MedStatus | null;
+  amount: number | null;
 }
 
 export interface Entry extends Answer {

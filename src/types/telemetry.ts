@@ -1,5 +1,5 @@
 export type ScreenName =
-  | 'Today'
+  | 'TodayCard'
   | 'EditCard'
   | 'DayList'
   | 'DayDetail'
@@ -25,6 +25,7 @@ export type ErrorCode =
   | 'share'
   | 'billing'
   | 'lockRead'
+  | 'lockCount'
   | 'lockWrite'
   | 'biometrics'
   | 'export'

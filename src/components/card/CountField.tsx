@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { readCount } from '../../domain/card/answerRules';
-import { COUNT_MAX } from '../../lib/limits';
+import { COUNT_MAX, SHORT_ENTRY_MAX } from '../../lib/limits';
 import { space } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/Field';
@@ -43,6 +43,7 @@ export function CountField({ label, count, onChange }: Props) {
             returnKeyType="done"
             selectTextOnFocus
             value={text}
+            limit={SHORT_ENTRY_MAX}
             onChangeText={enter}
             style={styles.field}
           />

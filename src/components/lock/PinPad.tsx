@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { isValidPin } from '../../domain/lock/lockRules';
 import { PIN_MAX, PIN_MIN } from '../../lib/limits';
 import { counted } from '../../lib/text';
@@ -14,11 +14,14 @@ interface Props {
   problem: string | null;
   /** A line that changes often, so it is not announced. */
   countdown?: string | null;
+  /** True while the PIN is checked or stored, which takes a phone about a second. */
+  isBusy: boolean;
   disabled?: boolean;
   onSubmit: (pin: string) => void;
 }
 
-export function PinPad({ problem, countdown, disabled, onSubmit }: Props) {
+export function PinPad({ problem, countdown, isBusy, disabled: isWaiting, onSubmit }: Props) {
+  const disabled = isBusy || isWaiting;
   const [pin, setPin] = useState('');
 
   function submit() {
@@ -30,6 +33,7 @@ export function PinPad({ problem, countdown, disabled, onSubmit }: Props) {
     <Tap
       key={digit}
       aria-label={digit}
+      quickRepeat="here"
       disabled={disabled}
       onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_MAX))}
       style={[panelStyles.surface, styles.key]}
@@ -51,6 +55,7 @@ export function PinPad({ problem, countdown, disabled, onSubmit }: Props) {
         ))}
       </View>
       <View style={styles.messages}>
+        {isBusy && <ActivityIndicator aria-label="Working" color={colors.accent} />}
         <Message text={problem} />
         {countdown && <AppText color="amber">{countdown}</AppText>}
       </View>
@@ -58,6 +63,7 @@ export function PinPad({ problem, countdown, disabled, onSubmit }: Props) {
         {[...'123456789'].map(digitKey)}
         <Tap
           aria-label="Delete digit"
+          quickRepeat="here"
           disabled={disabled || pin === ''}
           onPress={() => setPin(pin.slice(0, -1))}
           style={styles.key}

@@ -6,6 +6,7 @@ import { AppText } from '../ui/AppText';
 import { Field } from '../ui/Field';
 import { Panel } from '../ui/Panel';
 import { SwitchRow } from '../ui/SwitchRow';
+import { REPORT_NAME_MAX, TOPIC_MAX } from '../../lib/limits';
 
 interface Props {
   options: DocumentOptions;
@@ -20,6 +21,7 @@ export function DocumentOptionsPanel({ options, chains, onChange }: Props) {
         label="Name or initials"
         placeholder="Optional"
         value={options.name}
+        limit={REPORT_NAME_MAX}
         onChangeText={(name) => onChange({ name })}
       />
       <Field
@@ -27,6 +29,7 @@ export function DocumentOptionsPanel({ options, chains, onChange }: Props) {
         placeholder="Optional"
         multiline
         value={options.topic}
+        limit={TOPIC_MAX}
         onChangeText={(topic) => onChange({ topic })}
       />
       <SwitchRow

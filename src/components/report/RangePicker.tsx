@@ -10,6 +10,7 @@ import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { Message } from '../ui/Message';
 import { RadioGroup } from '../ui/RadioGroup';
+import { SHORT_ENTRY_MAX } from '../../lib/limits';
 
 const PRESET_OPTIONS = RANGE_PRESETS.map((value) => ({ value, title: presetTitle(value) }));
 const SIDE_TITLES = { start: 'Start date', end: 'End date' };
@@ -43,6 +44,7 @@ export function RangePicker({ preset, custom, today, problem, onPreset, onCustom
                 placeholder="YYYY-MM-DD"
                 keyboardType="numbers-and-punctuation"
                 value={custom[side]}
+                limit={SHORT_ENTRY_MAX}
                 onChangeText={(text) => onCustom({ [side]: text })}
               />
             </View>

@@ -3,11 +3,13 @@ import { AppDialog } from '../ui/AppDialog';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Field } from '../ui/Field';
+import { PASSPHRASE_MAX } from '../../lib/limits';
 
 export const SECRET_INPUT = {
   secureTextEntry: true,
   autoCapitalize: 'none',
   autoCorrect: false,
+  limit: PASSPHRASE_MAX,
 } as const;
 
 interface Props {
@@ -25,6 +27,7 @@ export function PassphraseDialog({ problem, onSubmit, onCancel }: Props) {
         label="Backup passphrase"
         {...SECRET_INPUT}
         autoFocus
+        value={passphrase}
         problem={problem}
         onChangeText={setPassphrase}
         onSubmitEditing={submit}

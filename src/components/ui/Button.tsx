@@ -1,8 +1,8 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, space, TOUCH_SIZE, type ColorName } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Tap';
+import { Tap, type QuickRepeat } from './Tap';
 
 const TINTS = { primary: 'onAccent', plain: 'text', danger: 'coral', link: 'accent' } as const;
 
@@ -15,6 +15,9 @@ interface Props {
   /** For screen readers, when the title alone is ambiguous. */
   spokenName?: string;
   disabled?: boolean;
+  /** Shows that its work is under way, and takes no press meanwhile. */
+  isBusy?: boolean;
+  quickRepeat?: QuickRepeat;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,15 +31,20 @@ export function Button({
   style,
   onPress,
   disabled,
+  isBusy = false,
+  quickRepeat,
 }: Props) {
   return (
     <Tap
       aria-label={spokenName ?? title}
-      disabled={disabled}
-      onPress={() => onPress()}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      quickRepeat={quickRepeat}
+      onPress={onPress}
       style={[styles.base, styles[look], style]}
     >
-      {icon && <Icon name={icon} color={color} size={18} />}
+      {isBusy && <ActivityIndicator aria-hidden size={18} color={colors[color]} />}
+      {icon && !isBusy && <Icon name={icon} color={color} size={18} />}
       <AppText variant="row" color={color} style={styles.title}>
         {title}
       </AppText>

@@ -10,8 +10,6 @@ interface Props {
   action: string;
   failure?: string | null;
   isBusy?: boolean;
-  /** False holds the action back while Cancel still works. */
-  isArmed?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -23,7 +21,6 @@ export function ConfirmDialog({
   action,
   failure,
   isBusy,
-  isArmed = true,
   onConfirm,
   onCancel,
 }: Props) {
@@ -33,7 +30,7 @@ export function ConfirmDialog({
       <Message text={failure} />
       <ButtonRow>
         <Button title="Cancel" disabled={isBusy} onPress={onCancel} />
-        <Button look="danger" title={action} disabled={isBusy || !isArmed} onPress={onConfirm} />
+        <Button look="danger" title={action} isBusy={isBusy} onPress={onConfirm} />
       </ButtonRow>
     </AppDialog>
   );

@@ -1,28 +1,58 @@
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { characterCount, formatNumber } from '../../lib/text';
+import { characterCount, formatNumber, storableText } from '../../lib/text';
 import { colors, radius } from '../../lib/theme';
 import { AppText } from './AppText';
 import { layout } from './layout';
 import { Message } from './Message';
 
 const COUNTER_FROM = 0.9;
+/** Up to here a long text stays, to be trimmed. Past it, laying it out would freeze the screen. */
+const farPast = (limit: number) => Math.max(1000, 4 * limit);
+/** The platform cuts a paste this much later, so a cut one is always refused, never kept in part. */
+const CUT_MARGIN = 100;
 // Paper animates its floating label after every key, even when there is no such label.
 const NO_ANIMATION = { animation: { scale: 0 } };
 
-interface Props extends Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'theme'> {
+interface Props extends Omit<
+  ComponentProps<typeof TextInput>,
+  'label' | 'error' | 'theme' | 'maxLength'
+> {
   label: string;
+  value: string;
+  /** Gets only text that can be stored. */
+  onChangeText: (text: string) => void;
   /** False when a heading or the row already shows the label. */
   showsLabel?: boolean;
   problem?: string | null;
-  /** Shows a counter near the limit. Text past it is never cut off: that would lose words. */
-  limit?: number;
+  /** In characters. Text past it is never cut off, which would lose words: `problem` says so. */
+  limit: number;
 }
 
-export function Field({ label, showsLabel = true, problem, limit, style, ...input }: Props) {
-  const text = input.value ?? '';
-  const isNearLimit = limit !== undefined && text.length >= limit * COUNTER_FROM;
+export function Field({
+  label,
+  showsLabel = true,
+  problem,
+  limit,
+  style,
+  onChangeText,
+  ...input
+}: Props) {
+  const [refusedAt, setRefusedAt] = useState<string | null>(null);
+  const text = input.value;
+  const isNearLimit = text.length >= limit * COUNTER_FROM;
+  const longest = Math.max(farPast(limit), text.length);
+  const refusal =
+    refusedAt === text &&
+    `That was not added: it is far over the limit of ${formatNumber(limit)} characters.`;
+
+  function enter(entered: string) {
+    const isRefused = entered.length > longest;
+    setRefusedAt(isRefused ? text : null);
+    if (!isRefused) onChangeText(storableText(entered));
+  }
+
   return (
     <View style={layout.tight}>
       {showsLabel && (
@@ -45,6 +75,8 @@ export function Field({ label, showsLabel = true, problem, limit, style, ...inpu
         outlineStyle={styles.outline}
         contentStyle={input.multiline ? styles.manyLines : styles.oneLine}
         style={[styles.input, style]}
+        maxLength={longest + CUT_MARGIN}
+        onChangeText={enter}
         {...input}
       />
       {isNearLimit && (
@@ -52,7 +84,7 @@ export function Field({ label, showsLabel = true, problem, limit, style, ...inpu
           {formatNumber(characterCount(text))} of {formatNumber(limit)}
         </AppText>
       )}
-      <Message text={problem} />
+      <Message text={refusal || problem} />
     </View>
   );
 }

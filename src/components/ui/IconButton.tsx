@@ -1,20 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Tap';
+import { Tap, type QuickRepeat } from './Tap';
 
 interface Props {
   icon: IconName;
   spokenName: string;
   onPress: () => void;
   disabled?: boolean;
+  quickRepeat?: QuickRepeat;
 }
 
-export function IconButton({ icon, spokenName, onPress, disabled }: Props) {
+export function IconButton({ icon, spokenName, onPress, disabled, quickRepeat }: Props) {
   return (
     <Tap
       aria-label={spokenName}
-      onPress={() => onPress()}
+      onPress={onPress}
+      quickRepeat={quickRepeat}
       disabled={disabled}
       style={styles.button}
     >

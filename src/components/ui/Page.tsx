@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../lib/theme';
 import { FormScroll } from './FormScroll';
 import { layout } from './layout';
+
+/** Drawn between a page's content and its bottom bar, where it covers nothing and moves neither. */
+export const PageNotice = createContext<ReactNode>(null);
 
 interface Props {
   /** These two stay in place while the content scrolls. */
@@ -18,6 +21,7 @@ interface Props {
 
 export function Page({ top, bottom, scrolls = true, standsAlone = false, children }: Props) {
   const insets = useSafeAreaInsets();
+  const notice = useContext(PageNotice);
   return (
     <View
       style={[
@@ -41,6 +45,7 @@ export function Page({ top, bottom, scrolls = true, standsAlone = false, childre
       ) : (
         children
       )}
+      {notice}
       {bottom && (
         <View style={styles.bottom}>
           <View style={[layout.column, layout.tight]}>{bottom}</View>

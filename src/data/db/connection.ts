@@ -75,12 +75,13 @@ async function migrate(db: SQLiteDatabase): Promise<void> {
 
 /** Safe to call again after a failure. */
 export async function openDiaryDatabase(
+  folder: string,
   onStep: (step: 'openElsewhere' | 'opening') => void,
 ): Promise<void> {
   if (!database) {
     await claimStorage(() => onStep('openElsewhere'));
     onStep('opening');
-    database = await openDatabaseAsync(FILE_NAME);
+    database = await openDatabaseAsync(FILE_NAME, {}, folder);
   }
   await takeTurn(async (db) => {
     await db.execAsync(PRAGMAS);

@@ -23,6 +23,7 @@ const ENTRIES: Table<Entry> = {
     'acted',
     'count',
     'medStatus',
+    'amount',
   ],
   flags: ['acted'],
 };
@@ -85,7 +86,7 @@ export function writeEntries(sql: Sql, entries: Entry[]): Promise<void> {
     ENTRIES,
     entries,
     `ON CONFLICT (date, item_id) DO UPDATE SET value = excluded.value, acted = excluded.acted,
-       count = excluded.count, med_status = excluded.med_status`,
+       count = excluded.count, med_status = excluded.med_status, amount = excluded.amount`,
   );
 }
 

@@ -14,6 +14,8 @@ const ITEMS: Table<Item> = {
     'sortOrder',
     'createdAt',
     'skillModule',
+    'archivedOn',
+    'replacesItemId',
   ],
   flags: ['isCustom', 'archived'],
 };
@@ -28,6 +30,7 @@ export function writeItems(sql: Sql, items: Item[]): Promise<void> {
     ITEMS,
     items,
     `ON CONFLICT (id) DO UPDATE SET
-       label = excluded.label, archived = excluded.archived, sort_order = excluded.sort_order`,
+       label = excluded.label, archived = excluded.archived, sort_order = excluded.sort_order,
+       archived_on = excluded.archived_on, replaces_item_id = excluded.replaces_item_id`,
   );
 }

@@ -4,8 +4,18 @@ import { insertRows, selectRows, type Table } from '../db/tables';
 
 const SETTINGS: Table<Preferences> = {
   name: 'settings',
-  fields: ['lockMode', 'proUnlocked', 'analyticsOptOut', 'disclaimerAcceptedAt'],
-  flags: ['proUnlocked', 'analyticsOptOut'],
+  fields: [
+    'lockMode',
+    'proUnlocked',
+    'analyticsOptOut',
+    'disclaimerAcceptedAt',
+    'reportName',
+    'toTalkAbout',
+    'sessionWeekday',
+    'includeNotes',
+    'reportPreset',
+  ],
+  flags: ['proUnlocked', 'analyticsOptOut', 'includeNotes'],
 };
 
 /** Null only in a database that has never been set up. */

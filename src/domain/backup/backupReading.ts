@@ -38,7 +38,7 @@ export function readBackupJson(bytes: Uint8Array): BackupJson {
   if (typeof json !== 'object' || json === null || !('schemaVersion' in json)) {
     throw notABackup('it has no schemaVersion');
   }
-  if (Number.isInteger(json.schemaVersion) && Number(json.schemaVersion) > 1) {
+  if (Number.isInteger(json.schemaVersion) && Number(json.schemaVersion) > 2) {
     throw fromNewerVersion();
   }
   return json;

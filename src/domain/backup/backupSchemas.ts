@@ -1,6 +1,16 @@
 import * as z from 'zod/mini';
 import { isRealDay } from '../../lib/days';
-import { CHAIN_LINK_MAX, COUNT_MAX, LABEL_MAX, NOTE_MAX, USEFULNESS_MAX } from '../../lib/limits';
+import {
+  AMOUNT_DECIMALS,
+  AMOUNT_MAX,
+  CHAIN_LINK_MAX,
+  COUNT_MAX,
+  LABEL_MAX,
+  NOTE_MAX,
+  REPORT_NAME_MAX,
+  TOPIC_MAX,
+  USEFULNESS_MAX,
+} from '../../lib/limits';
 import { exceeds, storableText } from '../../lib/text';
 import type { Backup, SealedBackup } from '../../types/backup';
 import {
@@ -15,6 +25,7 @@ import {
   type Entry,
   type Item,
 } from '../../types/diary';
+import { NO_SESSION_PREP, REPORT_PRESETS } from '../../types/preferences';
 
 /** Ties each schema to its type, field by field, so that neither can drift. */
 type Shape<T> = { [Field in keyof T]-?: z.ZodMiniType<T[Field]> };
@@ -35,6 +46,12 @@ const label = textUpTo(LABEL_MAX).check(
 );
 const kind = z.enum(ITEM_KINDS);
 const status = z.enum(SAVE_STATUSES);
+const amount = z.number().check(
+  z.gte(0),
+  z.lte(AMOUNT_MAX),
+  z.refine((value) => value === Number(value.toFixed(AMOUNT_DECIMALS))),
+);
+const version = z.literal([1, 2]);
 
 export const ROW_SCHEMAS: {
   [Table in keyof DiaryTables]: z.ZodMiniType<DiaryTables[Table][number]>;
@@ -49,6 +66,8 @@ export const ROW_SCHEMAS: {
     sortOrder: z.int32(),
     createdAt: instant,
     skillModule: z.nullable(z.enum(SKILL_MODULES)),
+    archivedOn: z._default(z.nullable(day), null),
+    replacesItemId: z._default(z.nullable(id), null),
   } satisfies Shape<Item>),
   dayCards: z.object({
     date: day,
@@ -68,6 +87,7 @@ export const ROW_SCHEMAS: {
     acted: z.nullable(z.boolean()),
     count: z.nullable(wholeNumber(0, COUNT_MAX)),
     medStatus: z.nullable(z.enum(MED_STATUSES)),
+    amount: z._default(z.nullable(amount), null),
   } satisfies Shape<Entry>),
   chains: z.object({
     id,
@@ -93,16 +113,23 @@ export const ROW_SCHEMAS: {
 };
 
 export const HEADER_SCHEMA = z.object({
-  schemaVersion: z.literal(1),
+  schemaVersion: version,
   exportedAt: instant,
-  settings: z.object({ analyticsOptOut: z.boolean() }),
+  settings: z.object({
+    analyticsOptOut: z.boolean(),
+    reportName: z._default(textUpTo(REPORT_NAME_MAX), NO_SESSION_PREP.reportName),
+    toTalkAbout: z._default(textUpTo(TOPIC_MAX), NO_SESSION_PREP.toTalkAbout),
+    sessionWeekday: z._default(z.nullable(wholeNumber(1, 7)), NO_SESSION_PREP.sessionWeekday),
+    includeNotes: z._default(z.boolean(), NO_SESSION_PREP.includeNotes),
+    reportPreset: z._default(z.enum(REPORT_PRESETS), NO_SESSION_PREP.reportPreset),
+  }),
 } satisfies Shape<Omit<Backup, keyof DiaryTables>>);
 
 const shortBase64 = z.base64().check(z.minLength(16), z.maxLength(88));
 
 // The cost is capped, or a file could ask for gigabytes of memory.
 export const ENVELOPE_SCHEMA = z.object({
-  schemaVersion: z.literal(1),
+  schemaVersion: version,
   kdf: z.object({
     name: z.literal('scrypt'),
     N: wholeNumber(2, 2 ** 17).check(z.refine((n) => Number.isInteger(Math.log2(n)))),

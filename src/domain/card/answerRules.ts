@@ -1,15 +1,25 @@
 import { COUNT_MAX, RATING_MAX, USEFULNESS_MAX } from '../../lib/limits';
 import type { Answer, ItemKind, MedStatus } from '../../types/diary';
 
-export const UNANSWERED: Answer = { value: null, acted: null, count: null, medStatus: null };
+export const UNANSWERED: Answer = {
+  value: null,
+  acted: null,
+  count: null,
+  medStatus: null,
+  amount: null,
+};
 
-export function answerOf({ value, acted, count, medStatus }: Answer): Answer {
-  return { value, acted, count, medStatus };
+export function answerOf({ value, acted, count, medStatus, amount }: Answer): Answer {
+  return { value, acted, count, medStatus, amount };
 }
 
 export function sameAnswer(a: Answer, b: Answer): boolean {
   return (
-    a.value === b.value && a.acted === b.acted && a.count === b.count && a.medStatus === b.medStatus
+    a.value === b.value &&
+    a.acted === b.acted &&
+    a.count === b.count &&
+    a.medStatus === b.medStatus &&
+    a.amount === b.amount
   );
 }
 
@@ -71,6 +81,8 @@ export function fitsKind(kind: ItemKind, answer: Answer): boolean {
       return acted !== null && sameAnswer(answer, withActed(answer, acted));
     case 'skill':
       return (value ?? 0) <= USEFULNESS_MAX && sameAnswer(answer, skillAnswer(value));
+    case 'amount':
+      return sameAnswer(answer, { ...UNANSWERED, amount: answer.amount });
     case 'medication':
       return medStatus !== null && sameAnswer(answer, medicationAnswer(medStatus));
   }

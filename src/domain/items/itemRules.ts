@@ -1,4 +1,4 @@
-import { COUNT_MAX, LABEL_MAX, RATING_MAX, USEFULNESS_MAX } from '../../lib/limits';
+import { AMOUNT_MAX, COUNT_MAX, LABEL_MAX, RATING_MAX, USEFULNESS_MAX } from '../../lib/limits';
 import { moveOneStep, type Direction } from '../../lib/lists';
 import { lengthProblem, storableText } from '../../lib/text';
 import type { Item, ItemKind } from '../../types/diary';
@@ -9,6 +9,7 @@ export const SCALE_MAX: Record<ItemKind, number> = {
   urge: RATING_MAX,
   target: COUNT_MAX,
   skill: USEFULNESS_MAX,
+  amount: AMOUNT_MAX,
   medication: 0,
 };
 
@@ -41,7 +42,14 @@ export function newItem(
 ): Item {
   const orders = items.filter((item) => item.kind === fields.kind).map((item) => item.sortOrder);
   const sortOrder = Math.max(-1, ...orders) + 1;
-  return { ...fields, scaleMax: SCALE_MAX[fields.kind], archived: false, sortOrder };
+  return {
+    ...fields,
+    scaleMax: SCALE_MAX[fields.kind],
+    archived: false,
+    archivedOn: null,
+    replacesItemId: null,
+    sortOrder,
+  };
 }
 
 /** Items move among their own kind; skills within their module, as the card groups them. */

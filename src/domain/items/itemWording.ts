@@ -5,6 +5,7 @@ export const KIND_WORDS: Record<ItemKind, { title: string; one: string }> = {
   urge: { title: 'Urges', one: 'urge' },
   target: { title: 'Target behaviors', one: 'target behavior' },
   skill: { title: 'Skills', one: 'skill' },
+  amount: { title: 'Amounts', one: 'amount' },
   medication: { title: 'Medication', one: 'medication' },
 };
 

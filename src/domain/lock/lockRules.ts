@@ -36,8 +36,12 @@ export function waitLeft({ lockUntil, failedAttempts }: PinRecord, wall: number)
   return Math.max(0, Math.min(Date.parse(lockUntil) - wall, waitAfter(failedAttempts)));
 }
 
-/** Either clock can lock the diary, and so does a wall clock that went backwards. */
+/** In milliseconds, by whichever clock ran further. */
+export function timeAway(left: Moment, back: Moment): number {
+  return Math.max(back.wall - left.wall, back.steady - left.steady);
+}
+
+/** A wall clock that went backwards locks the diary too. */
 export function wasAwayTooLong(left: Moment, back: Moment): boolean {
-  const byWall = back.wall - left.wall;
-  return byWall < 0 || Math.max(byWall, back.steady - left.steady) > AWAY_LIMIT_MS;
+  return back.wall < left.wall || timeAway(left, back) > AWAY_LIMIT_MS;
 }

@@ -23,6 +23,7 @@ const PROMPTS: Record<ItemKind, string> = {
   urge: 'The strongest it got that day',
   target: 'Did you act on it?',
   skill: 'Tap the ones you used',
+  amount: 'How much?',
   medication: 'Did you take it?',
 };
 

@@ -16,6 +16,7 @@ import { useItemStore } from '../../store/itemStore';
 import type { ChainForm } from '../../types/chain';
 import { EditorDeleteButton } from '../EditorDeleteButton';
 import { EditorSaveBar } from '../EditorSaveBar';
+import { CHAIN_SECTION_MAX, CHAIN_TITLE_MAX } from '../../lib/limits';
 
 const PROMPTS: Record<ChainSection, string> = {
   vulnerabilities: 'What made the day harder?',
@@ -68,6 +69,7 @@ export function ChainEditorScreen({
       placeholder={PROMPTS[name]}
       multiline
       value={form[name]}
+      limit={CHAIN_SECTION_MAX}
       onChangeText={(text) => change({ [name]: storableText(text) })}
     />
   );
@@ -78,6 +80,7 @@ export function ChainEditorScreen({
       <Field
         label="Title"
         value={form.title}
+        limit={CHAIN_TITLE_MAX}
         onChangeText={(text) => change({ title: storableText(text) })}
       />
       <ChainContext form={form} stored={stored} items={items} today={today} onChange={change} />

@@ -1,17 +1,21 @@
 import { DisclaimerText } from '../../components/settings/DisclaimerText';
 import { Button } from '../../components/ui/Button';
+import { PageNotice } from '../../components/ui/Page';
 import { usePreferencesStore } from '../../store/preferencesStore';
+import { NoticeBanner } from '../overlays/NoticeBanner';
 import { GatePage } from './GatePage';
 
 export function DisclaimerScreen() {
   const accept = usePreferencesStore((state) => state.acceptDisclaimer);
   return (
-    <GatePage
-      title="Diary Card"
-      subtitle="A private DBT diary card for each day, and a report to bring to your therapist."
-      action={<Button look="primary" title="I understand" onPress={accept} />}
-    >
-      <DisclaimerText />
-    </GatePage>
+    <PageNotice value={<NoticeBanner />}>
+      <GatePage
+        title="Diary Card"
+        subtitle="A private DBT diary card for each day, and a report to bring to your therapist."
+        action={<Button look="primary" title="I understand" onPress={accept} />}
+      >
+        <DisclaimerText />
+      </GatePage>
+    </PageNotice>
   );
 }

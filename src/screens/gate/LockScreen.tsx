@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/ui/Button';
-import { useLockStore } from '../../store/lockStore';
 import { usePinStore } from '../../store/pinStore';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { EraseDialog } from '../overlays/EraseDialog';
@@ -10,7 +9,7 @@ import { PinCheck } from './PinCheck';
 export function LockScreen() {
   const usesBiometrics = usePreferencesStore((state) => state.lockMode === 'pinBiometric');
   const isReadable = usePinStore((state) => state.record !== null);
-  const { unlockWithPin, unlockWithBiometrics } = useLockStore.getState();
+  const { unlockWithPin, unlockWithBiometrics } = usePinStore.getState();
   const [hasForgotten, setHasForgotten] = useState(false);
 
   // Once per lock. The prompt makes the app inactive, so asking on each return would never end.

@@ -30,7 +30,8 @@ export function PinCheck({ onSubmit }: Props) {
     <PinPad
       problem={problem}
       countdown={waitSeconds > 0 ? wordWait(waitSeconds) : null}
-      disabled={isChecking || waitSeconds > 0}
+      isBusy={isChecking}
+      disabled={waitSeconds > 0}
       onSubmit={onSubmit}
     />
   );

@@ -3,7 +3,7 @@ import { AppDialog } from '../../components/ui/AppDialog';
 import { Overlay } from '../../components/ui/Overlay';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useCrisisStore } from '../../store/crisisStore';
-import { loadSheet } from '../laterParts';
+import { loadSheet } from '../lazyChunks';
 
 const TITLE = 'Help is available now';
 

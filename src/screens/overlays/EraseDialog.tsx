@@ -1,12 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useEraseStore } from '../../store/eraseStore';
 
 const WARNING =
-  'Every card, item and chain, any unsaved changes and the lock will be removed from this device. Only a backup can bring the diary back. Pro can be restored afterwards.';
-
-/** A double tap on the button that opens this must not land on the one that erases. */
-const ARM_AFTER_MS = 600;
+  'Every card, item and chain, what you wrote to talk about, any unsaved changes and the lock will be removed from this device. Only a backup can bring the diary back. Pro can be restored afterwards.';
 
 interface Props {
   title: string;
@@ -19,15 +16,9 @@ export function EraseDialog({ title, preface, onCancel }: Props) {
   const isErasing = useEraseStore((state) => state.isErasing);
   const eraseEverything = useEraseStore((state) => state.eraseEverything);
   const [failure, setFailure] = useState<string | null>(null);
-  const [isArmed, setIsArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(true), ARM_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <ConfirmDialog
-      isArmed={isArmed}
       title={title}
       body={preface ? `${preface}\n\n${WARNING}` : WARNING}
       action="Erase everything"

@@ -7,6 +7,7 @@ import { RadioGroup } from '../../components/ui/RadioGroup';
 import { addTitle, KIND_WORDS, moduleTitle } from '../../domain/items/itemWording';
 import { useItemStore } from '../../store/itemStore';
 import { SKILL_SECTIONS } from '../../types/diary';
+import { LABEL_MAX } from '../../lib/limits';
 
 const MODULE_OPTIONS = SKILL_SECTIONS.map((value) => ({
   value,
@@ -21,6 +22,7 @@ function NameField() {
     <Field
       label="Name"
       autoFocus
+      limit={LABEL_MAX}
       returnKeyType="done"
       submitBehavior="submit"
       value={naming?.item.label ?? ''}

@@ -1,35 +1,51 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { layout } from '../../components/ui/layout';
 import { Message } from '../../components/ui/Message';
 import { colors, space } from '../../lib/theme';
-import { useNoticeStore } from '../../store/noticeStore';
+import { dismissNotice, useNoticeStore } from '../../store/noticeStore';
 
-/** It takes its own room above the screen, so it never covers Crisis help. */
+/** Long enough to read two lines and reach Undo. */
+const SUCCESS_SHOWN_MS = 12_000;
+
 export function NoticeBanner() {
-  const failure = useNoticeStore((state) => state.failure);
-  const dismiss = useNoticeStore((state) => state.dismiss);
-  const { top } = useSafeAreaInsets();
-  if (!failure) return null;
+  const notice = useNoticeStore((state) => state.notice);
+  useEffect(() => {
+    if (notice?.tone !== 'done') return;
+    const timer = setTimeout(dismissNotice, SUCCESS_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+  if (!notice) return null;
+
+  const undo = notice.tone === 'done' && notice.undo;
   return (
-    <View style={[styles.banner, { paddingTop: top + space.xs, marginBottom: -top }]}>
-      <View style={[layout.column, layout.row]}>
-        <View style={layout.fill}>
-          <Message text={failure} />
+    <View style={[styles.banner, styles[notice.tone]]}>
+      <View style={[layout.column, layout.row, styles.content]}>
+        <View style={[layout.fill, layout.spread]}>
+          <Message tone={notice.tone} text={notice.text} />
+          {undo && (
+            <Button
+              look="link"
+              color="text"
+              title="Undo"
+              onPress={() => {
+                dismissNotice();
+                undo();
+              }}
+            />
+          )}
         </View>
-        <IconButton icon="x" spokenName="Dismiss" onPress={dismiss} />
+        <IconButton icon="x" spokenName="Dismiss" onPress={dismissNotice} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    zIndex: 1,
-    paddingBottom: space.xs,
-    backgroundColor: colors.card,
-    borderBottomWidth: 1,
-    borderColor: colors.coral,
-  },
+  banner: { paddingVertical: space.xs, backgroundColor: colors.card, borderTopWidth: 1 },
+  done: { borderColor: colors.accent },
+  problem: { borderColor: colors.coral },
+  content: { paddingRight: space.sm },
 });

@@ -35,7 +35,7 @@ export function ProPrompt() {
       <Message text={failure} />
       <ButtonRow>
         <Button title="Not now" onPress={dismiss} />
-        <Button look="primary" title="Buy" disabled={isBusy} onPress={buy} />
+        <Button look="primary" title="Buy" isBusy={isBusy} onPress={buy} />
       </ButtonRow>
     </AppDialog>
   );

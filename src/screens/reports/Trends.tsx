@@ -2,7 +2,7 @@ import { Pending } from '../../components/ui/Pending';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useReportStore } from '../../store/reportStore';
 import type { Report } from '../../types/report';
-import { loadTrendsPanel } from '../laterParts';
+import { loadTrendsPanel } from '../lazyChunks';
 
 interface Props {
   report: Report;

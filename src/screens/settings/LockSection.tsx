@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
-import { useLockStore } from '../../store/lockStore';
+import { useLockSetupStore } from '../../store/lockSetupStore';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { LOCK_TITLES, type LockIntent } from './LockSetupScreen';
 
 export function LockSection() {
   const navigation = useNavigation();
   const lockMode = usePreferencesStore((state) => state.lockMode);
-  const canUseBiometrics = useLockStore((state) => state.canUseBiometrics);
-  useEffect(() => void useLockStore.getState().checkBiometrics(), []);
+  const canUseBiometrics = useLockSetupStore((state) => state.canUseBiometrics);
+  useEffect(() => void useLockSetupStore.getState().checkBiometrics(), []);
 
   const row = (intent: LockIntent) => (
     <ListRow

@@ -6,7 +6,7 @@ import { Message } from '../../components/ui/Message';
 import { Page } from '../../components/ui/Page';
 import { PageTitle } from '../../components/ui/PageTitle';
 import { PIN_MAX, PIN_MIN } from '../../lib/limits';
-import { useLockStore } from '../../store/lockStore';
+import { useLockSetupStore } from '../../store/lockSetupStore';
 import { usePinStore } from '../../store/pinStore';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { PinCheck } from '../gate/PinCheck';
@@ -19,6 +19,8 @@ export const LOCK_TITLES = {
   biometricsOff: 'Stop using face or fingerprint',
 };
 export type LockIntent = keyof typeof LOCK_TITLES;
+
+const MODES = { remove: 'none', biometricsOn: 'pinBiometric', biometricsOff: 'pin' } as const;
 
 const PROMPTS = {
   check: 'Enter your current PIN.',
@@ -40,7 +42,7 @@ export function LockSetupScreen({
   const [chosen, setChosen] = useState<string | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const [isBusy, setIsBusy] = useState(false);
-  const { setPin, removeLock, toggleBiometrics } = useLockStore.getState();
+  const { setPin, setLockMode } = useLockSetupStore.getState();
 
   async function finish(change: () => Promise<string | null>) {
     setIsBusy(true);
@@ -53,7 +55,7 @@ export function LockSetupScreen({
   async function confirm(pin: string) {
     if (!(await usePinStore.getState().check(pin))) return;
     if (intent === 'set' || intent === 'change') setIsConfirmed(true);
-    else await finish(intent === 'remove' ? removeLock : toggleBiometrics);
+    else await finish(() => setLockMode(MODES[intent]));
   }
 
   async function enterNew(pin: string) {
@@ -70,7 +72,7 @@ export function LockSetupScreen({
         subtitle={PROMPTS[isConfirmed ? newPinStep : 'check']}
       />
       {isConfirmed ? (
-        <PinPad problem={problem} disabled={isBusy} onSubmit={enterNew} />
+        <PinPad problem={problem} isBusy={isBusy} onSubmit={enterNew} />
       ) : (
         <>
           <Message text={problem} />

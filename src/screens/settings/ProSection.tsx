@@ -16,9 +16,7 @@ const OUTCOME_OPTIONS = [
 
 export function ProSection() {
   const isPro = usePreferencesStore((state) => state.proUnlocked);
-  const isBusy = useProStore((state) => state.isBusy);
-  const failure = useProStore((state) => (state.prompt ? null : state.failure));
-  const result = useProStore((state) => state.result);
+  const isBusy = useProStore((state) => state.isBusy && !state.prompt);
   const outcome = useProStore((state) => state.localOutcome);
   const { offer, restorePurchase, setLocalOutcome } = useProStore.getState();
 
@@ -30,9 +28,7 @@ export function ProSection() {
         ) : (
           <Button look="primary" title="Unlock Pro" onPress={() => offer('settings')} />
         )}
-        <Button title="Restore purchase" disabled={isBusy} onPress={restorePurchase} />
-        <Message text={failure} />
-        <Message tone="done" text={result} />
+        <Button title="Restore purchase" isBusy={isBusy} onPress={restorePurchase} />
         <AppText variant="small" color="secondary">
           This version uses a test store, and no money is charged. The test store will:
         </AppText>

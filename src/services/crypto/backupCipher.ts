@@ -26,7 +26,7 @@ export async function sealBackup(
   const combined = await sealed.combined();
   const nonce = base64.encode(combined.subarray(0, NONCE_BYTES));
   const ciphertext = base64.encode(combined.subarray(NONCE_BYTES));
-  return { schemaVersion: 1, kdf, cipher: { name: 'AES-256-GCM', nonce, ciphertext } };
+  return { schemaVersion: 2, kdf, cipher: { name: 'AES-256-GCM', nonce, ciphertext } };
 }
 
 function sealedDataOf({ nonce, ciphertext }: SealedBackup['cipher']) {

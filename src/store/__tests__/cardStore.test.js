@@ -3,14 +3,14 @@ import { angerDiary, dayAt, TODAY } from '../../../tests/support/diaries';
 import { device } from '../../../tests/support/fakeDevice';
 import { freezeDate, launchStores } from '../../../tests/support/stores';
 
-const BLANK = { value: null, acted: null, count: null, medStatus: null };
+const BLANK = { value: null, acted: null, count: null, medStatus: null, amount: null };
 const rated = (value) => ({ ...BLANK, value });
 
 beforeEach(() => freezeDate(`${TODAY}T12:00:00`));
 
 function storedEntries() {
   const rows = device.query(
-    'SELECT date, item_id, label_snapshot, value, acted, count, med_status FROM entries',
+    'SELECT date, item_id, label_snapshot, value, acted, count, med_status, amount FROM entries',
   );
   return Object.fromEntries(
     rows.map((row) => [
@@ -21,6 +21,7 @@ function storedEntries() {
         acted: row.acted === null ? null : row.acted === 1,
         count: row.count,
         medStatus: row.med_status,
+        amount: row.amount,
       },
     ]),
   );
@@ -63,7 +64,7 @@ class Model {
 
 test('under any sequence of actions, no label changes, no null becomes 0 and no answer is lost', async () => {
   const app = await launchStores();
-  const reload = require('../startupStore').loadDiary;
+  const reload = app.startup.start;
 
   const actions = [
     'answer',

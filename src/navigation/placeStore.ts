@@ -1,0 +1,13 @@
+import type { NavigationState } from '@react-navigation/native';
+import { createDiaryStore } from '../store/diaryLifetime';
+
+/** Where the user is, to go back to after the lock. */
+interface PlaceState {
+  place: NavigationState | undefined;
+  moveTo: (place: NavigationState | undefined) => void;
+}
+
+export const usePlaceStore = createDiaryStore<PlaceState>((set) => ({
+  place: undefined,
+  moveTo: (place) => set({ place }),
+}));
