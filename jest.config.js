@@ -11,17 +11,25 @@ const TRANSFORMED = [
   'standard-navigation',
 ];
 
-function project(platform) {
+const COMMON = {
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+  runtime: '<rootDir>/tests/support/appRuntime.js',
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+const SETUP = ['<rootDir>/tests/support/releaseMode.js', '<rootDir>/tests/support/standIns.js'];
+
+function phone(platform, testPathIgnorePatterns) {
   return {
+    ...COMMON,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/__tests__/*.test.js', '<rootDir>/tests/native/*.test.js'],
+    testMatch: ['<rootDir>/tests/native/*.test.js'],
+    testPathIgnorePatterns,
     resolver: 'react-native-worklets/jest/resolver.js',
-    transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED.join('|')})`,
-      '/node_modules/@react-native/babel-preset/',
-    ],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/standIns.js'],
+    setupFilesAfterEnv: SETUP,
   };
 }
 
@@ -31,11 +39,15 @@ module.exports = {
   maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   workerIdleMemoryLimit: '2GB',
   projects: [
-    project('ios'),
-    // The rules, the stores and the build settings are the same on both, so they run once.
     {
-      ...project('android'),
-      testPathIgnorePatterns: ['<rootDir>/src/', 'buildSettings', 'layers'],
+      ...COMMON,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/src/**/__tests__/*.test.js'],
+      transform: { '\\.[jt]sx?$': '<rootDir>/tests/support/esbuildTransform.js' },
+      setupFilesAfterEnv: ['<rootDir>/tests/support/barePlatform.js', ...SETUP],
     },
+    phone('ios', []),
+    // What is the same on both phones runs once.
+    phone('android', ['journeys', 'leaks', 'buildSettings', 'layers']),
   ],
 };

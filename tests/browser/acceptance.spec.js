@@ -1,1 +1,4 @@
-require('../journeys/acceptance')(require('../support/browserTest').appTest);
+const { appTest, test } = require('../support/browserTest');
+const { declareSuites } = require('../support/suites');
+
+declareSuites('acceptance', test.describe, appTest);

@@ -1,1 +1,4 @@
-require('../journeys/acceptance')(require('../support/nativeApp').appTest);
+const { appTest } = require('../support/nativeApp');
+const { declareSuites } = require('../support/suites');
+
+declareSuites('acceptance', describe, appTest);

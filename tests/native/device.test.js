@@ -112,7 +112,7 @@ appTest('a failed save names a full disk, keeps the form and offers a retry', as
   await app.see(/unsaved changes could not be stored/);
   device.failSql(/COMMIT/, 'database or disk is full');
   await app.tap('Complete');
-  await app.see(/^Could not save.*storage is full\.$/);
+  await app.see(/^Storage is full/);
   await app.dontSee('Saved');
   await app.expectAnswer('Anger', 3);
   await app.tap('Retry');
@@ -122,6 +122,7 @@ appTest('a failed save names a full disk, keeps the form and offers a retry', as
 appTest('each device failure during a backup shows an error and changes nothing', async (app) => {
   await app.startWith(sample);
   const before = device.dump();
+  await app.tab('Settings');
   await app.tap('Encrypt with a passphrase', 'switch');
   await app.type('Passphrase', 'short');
   await app.tap('Export backup');

@@ -49,7 +49,7 @@ appTest('a secret that is unreadable or gone leaves the diary locked', async (ap
   device.broken = new Set(['secret.write']);
   await app.tap('Retry');
   await app.enterPin('2580');
-  await app.see(/^Could not write to secure storage/);
+  await app.see(/^The PIN was not checked.*Free some space on this device and try again/);
   device.broken.clear();
   await app.enterPin('2580');
   await app.find('button', 'Complete');

@@ -1,8 +1,10 @@
+require('./requireTypeScript');
 const { mkdtempSync, readFileSync, truncateSync, writeFileSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 const { expect } = require('@playwright/test');
 const { AppSteps, NOON, ZONE } = require('./appSteps');
+const { putInBrowser } = require('./browserStorage');
 const { bytesOf } = require('./diaries');
 const { pdfOf, pdfPages } = require('./pdf');
 
@@ -20,6 +22,10 @@ class BrowserApp extends AppSteps {
     await this.setZone(zone);
     if (now) await this.page.clock.install({ time: new Date(now) });
     await this.page.goto(this.url);
+  }
+
+  putOnDevice(contents) {
+    return putInBrowser(this.page, this.url, contents);
   }
 
   async setZone(timezoneId) {
@@ -41,13 +47,31 @@ class BrowserApp extends AppSteps {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  tap(name, role = 'button') {
-    return this.control(role, name).click();
+  /** The pointer comes from elsewhere, so that no tap is taken for the second half of a double one. */
+  async tap(name, role = 'button') {
+    await this.page.mouse.move(0, 0);
+    await this.control(role, name).click();
+  }
+
+  /** Two touches on one spot. */
+  async doubleTap(name, role = 'button', { times = 2, gap = 150 } = {}) {
+    const control = this.control(role, name);
+    await this.page.mouse.move(0, 0);
+    await control.click({ trial: true });
+    const box = await control.boundingBox();
+    await this.tapSpot({ x: box.x + box.width / 2, y: box.y + box.height / 2 }, { times, gap });
+  }
+
+  async tapSpot({ x, y }, { times, gap }) {
+    for (let tap = 0; tap < times; tap++) {
+      if (tap > 0) await this.page.waitForTimeout(gap);
+      await this.page.touchscreen.tap(x, y);
+    }
   }
 
   async tab(name) {
     const tab = this.control('tab', name);
-    if ((await tab.getAttribute('aria-selected')) !== 'true') await tab.click();
+    if ((await tab.getAttribute('aria-selected')) !== 'true') await this.tap(name, 'tab');
   }
 
   field(label) {
@@ -126,9 +150,10 @@ class BrowserApp extends AppSteps {
     return { path };
   }
 
-  async pickFile(file, mimeType = 'application/json') {
+  /** Answers the picker that `open` brings up. */
+  async offerFile(file, open, mimeType = 'application/json') {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.tap('Restore backup');
+    await open();
     await (
       await chooser
     ).setFiles(file.path ?? { name: 'picked', mimeType, buffer: bytesOf(file) });

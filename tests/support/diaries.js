@@ -3,7 +3,7 @@
 const TODAY = '2027-01-06';
 const STAMP = '2027-01-06T12:00:00.000Z';
 const MIXED_TEXT = '愤怒 Гнев غضب 🙋‍♀️ <b>&"';
-const SCALES = { emotion: 5, urge: 5, target: 99, skill: 7, medication: 0 };
+const SCALES = { emotion: 5, urge: 5, target: 99, skill: 7, amount: 9999, medication: 0 };
 const MODULES = ['mindfulness', 'distressTolerance', 'emotionRegulation', 'interpersonal'];
 const WORDS =
   'slept walked called argued cooked rested work group sister morning evening again better quiet tired after before and the with'.split(
@@ -48,6 +48,8 @@ function makeItem(overrides = {}) {
     sortOrder: 0,
     createdAt: STAMP,
     skillModule: null,
+    archivedOn: null,
+    replacesItemId: null,
     ...overrides,
   };
 }
@@ -67,20 +69,27 @@ function makeEntry(date, item, overrides = {}) {
     acted: null,
     count: null,
     medStatus: null,
+    amount: null,
     ...overrides,
   };
 }
 
 function makeBackup(overrides = {}) {
   return {
-    schemaVersion: 1,
+    schemaVersion: 2,
     exportedAt: STAMP,
     items: [],
     dayCards: [],
     entries: [],
     chains: [],
     chainLinks: [],
-    settings: { analyticsOptOut: false },
+    settings: {
+      analyticsOptOut: false,
+      reportName: '',
+      toTalkAbout: '',
+      sessionWeekday: null,
+      includeNotes: true,
+    },
     ...overrides,
   };
 }
@@ -96,10 +105,16 @@ function angerDiary(values) {
   });
 }
 
+/** Anger 2 on each of the last `count` days. */
+function everyDay(count) {
+  return angerDiary(Object.fromEntries(lastDays(count).map((day) => [day, 2])));
+}
+
 function randomAnswer(kind, random) {
   if (kind === 'skill')
     return random(14) === 0 ? { acted: true, value: random(3) ? random(8) : null } : null;
   if (random(10) === 0) return {};
+  if (kind === 'amount') return { amount: random(40) / 4 };
   if (kind === 'medication')
     return { medStatus: ['taken', 'taken', 'taken', 'partial', 'missed'][random(5)] };
   if (kind !== 'target') return { value: random(6) };
@@ -174,13 +189,18 @@ function seededDiary({
   return diary;
 }
 
-/** The five tables in one order, for comparing two backups. */
+const FORMAT_2_DEFAULTS = {
+  items: { archivedOn: null, replacesItemId: null },
+  entries: { amount: null },
+};
+
+/** The five tables in one order and in the newest format, for comparing two backups. */
 function rowsOf(backup) {
   const sorted = (rows) => [...rows].sort((a, b) => (a.id ?? a.date).localeCompare(b.id ?? b.date));
   return Object.fromEntries(
     ['items', 'dayCards', 'entries', 'chains', 'chainLinks'].map((table) => [
       table,
-      sorted(backup[table]),
+      sorted(backup[table]).map((row) => ({ ...row, ...FORMAT_2_DEFAULTS[table], ...row })),
     ]),
   );
 }
@@ -202,6 +222,7 @@ module.exports = {
   makeEntry,
   makeBackup,
   angerDiary,
+  everyDay,
   seededDiary,
   rowsOf,
   bytesOf,

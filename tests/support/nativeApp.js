@@ -20,6 +20,11 @@ class NativeApp extends AppSteps {
     await this.boot(new Date(now));
   }
 
+  putOnDevice({ bytes, secrets = {} }) {
+    device.database = new device.SQL.Database(bytes);
+    device.secrets = new Map(Object.entries(secrets));
+  }
+
   setZone(timeZone) {
     Intl.DateTimeFormat = function DateTimeFormat(locale, options) {
       return new RealDateTimeFormat(locale, { timeZone, ...options });
@@ -29,6 +34,7 @@ class NativeApp extends AppSteps {
   /** Every module loads anew, as after a kill: only the device remembers anything. */
   async boot(now) {
     jest.useRealTimers();
+    // Loads the app's modules anew. The libraries stay loaded: see appRuntime.js.
     jest.resetModules();
     this.rntl = require('@testing-library/react-native/pure');
     jest.useFakeTimers({ now, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
@@ -74,7 +80,13 @@ class NativeApp extends AppSteps {
   }
 
   eventually(check) {
-    return this.rntl.waitFor(check, WAIT);
+    const withScreen = (error) => {
+      const words = this.wholeScreen().replace(/\s+/g, ' ').slice(0, 1500);
+      return new Error(
+        `${error.message}\nOn screen: ${words}\n${error.stack.match(/.*tests\/(?!support).*/)}`,
+      );
+    };
+    return this.rntl.waitFor(check, { ...WAIT, onTimeout: withScreen });
   }
 
   /** By label first: asking every element for its role is many times slower. */
@@ -109,7 +121,7 @@ class NativeApp extends AppSteps {
 
   field(label) {
     return this.eventually(() => {
-      const field = this.screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput');
+      const field = this.screen.queryAllByLabelText(label).find(({ type }) => type === 'TextInput');
       if (!field) throw new Error(`Found no field "${label}"`);
       return field;
     });
@@ -136,7 +148,9 @@ class NativeApp extends AppSteps {
   }
 
   see(text) {
-    return this.eventually(() => this.screen.getAllByText(text));
+    return this.eventually(() => {
+      if (this.screen.queryAllByText(text).length === 0) throw new Error(`Found no text ${text}`);
+    });
   }
 
   dontSee(text) {
@@ -201,9 +215,10 @@ class NativeApp extends AppSteps {
     return { sized: { length } };
   }
 
-  pickFile(file, mimeType = 'application/json') {
+  /** Answers the picker that `open` brings up. */
+  offerFile(file, open, mimeType = 'application/json') {
     device.picked = { bytes: file.sized ?? bytesOf(file), mimeType };
-    return this.tap('Restore backup');
+    return open();
   }
 
   async lastOf(list, action) {

@@ -10,7 +10,7 @@ function reportOf(backup, range, today = TODAY) {
     firstDay: byDate(backup.dayCards)[0]?.date ?? null,
     items: backup.items,
     dayCards: backup.dayCards,
-    entries: byDate(backup.entries),
+    entries: byDate(backup.entries).map((entry) => ({ amount: null, ...entry })),
     chains: backup.chains.map((chain) => ({
       ...chain,
       links: backup.chainLinks.filter((link) => link.chainId === chain.id),

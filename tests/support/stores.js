@@ -1,19 +1,22 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { bytesOf } = require('./diaries');
 const { device } = require('./fakeDevice');
+const { seededDevice } = require('./seededDevice');
 
-const STORES = {
-  backup: 'useBackupStore',
-  card: 'useCardStore',
-  erase: 'useEraseStore',
-  history: 'useHistoryStore',
-  item: 'useItemStore',
-  preferences: 'usePreferencesStore',
-  report: 'useReportStore',
-  startup: 'useStartupStore',
-};
+const FOLDER = join(__dirname, '../../src/store');
+const STORE_NAMES = readdirSync(FOLDER).flatMap((file) => file.match(/^\w+(?=Store\.ts$)/) ?? []);
 
-/** Launches the stores with no screens. `app.card` and the like are always the present state. */
-async function launchStores() {
+/**
+ * Launches the stores with no screens, on a device that holds `backup` if one is given. `app.card`,
+ * `app.notice` and the like are always the present state of the store of that name.
+ */
+async function launchStores(backup, options) {
+  if (backup) {
+    const { bytes, secrets } = await seededDevice(backup, options);
+    device.database = new device.SQL.Database(bytes);
+    device.secrets = new Map(Object.entries(secrets));
+  }
   jest.resetModules();
   const app = {
     ...require('../../src/store/cardStore'),
@@ -34,9 +37,10 @@ async function launchStores() {
     unlockPro: () =>
       require('../../src/store/preferencesStore').changePreferences({ proUnlocked: true }),
   };
-  for (const [name, hook] of Object.entries(STORES)) {
-    const store = require(`../../src/store/${name}Store`)[hook];
-    Object.defineProperty(app, name, { get: store.getState });
+  for (const name of STORE_NAMES) {
+    const hook = `use${name[0].toUpperCase()}${name.slice(1)}Store`;
+    const get = () => require(join(FOLDER, `${name}Store`))[hook].getState();
+    Object.defineProperty(app, name, { get });
   }
   await app.startup.start();
   return app;

@@ -1,1 +1,0 @@
-require('../journeys/card')(require('../support/browserTest').appTest);

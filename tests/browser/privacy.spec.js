@@ -1,1 +1,0 @@
-require('../journeys/privacy')(require('../support/browserTest').appTest);

@@ -1,1 +1,0 @@
-require('../journeys/privacy')(require('../support/nativeApp').appTest);
