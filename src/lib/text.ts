@@ -8,6 +8,11 @@ export function exceeds(text: string, limit: number): boolean {
   return text.length > limit && (text.length > 2 * limit || characterCount(text) > limit);
 }
 
+/** Up to this length a long text stays, to be trimmed. Past it, laying it out would freeze the screen. */
+export function farPast(limit: number): number {
+  return Math.max(1000, 4 * limit);
+}
+
 /** SQLite cuts text at a NUL and cannot hold half of a surrogate pair. */
 export function storableText(text: string): string {
   return text.replace(/[\0\uD800-\uDFFF]/gu, '\uFFFD');

@@ -10,6 +10,7 @@ const FAILURE_WORDS: Record<ErrorCode, string> = {
   read: 'The diary could not be read just now. Nothing was changed.',
   save: 'Could not save to this device. What you entered is still here.',
   keepUnsaved: 'Your unsaved changes could not be stored. Save before you close the app.',
+  discard: 'The changes could not be discarded. They are still here.',
   delete: 'Could not delete. Nothing was changed.',
   print: 'The report could not be printed.',
   share: 'The PDF could not be shared.',

@@ -20,6 +20,7 @@ export type ErrorCode =
   | 'read'
   | 'save'
   | 'keepUnsaved'
+  | 'discard'
   | 'delete'
   | 'print'
   | 'share'

@@ -1,8 +1,8 @@
+const { angerDiary } = require('../support/diaries');
+
 module.exports = (test) => {
   test('check 10: five wrong PINs mean a 30 s wait', async (app) => {
-    await app.firstRun();
-    await app.setPin('2580');
-    await app.relaunch();
+    await app.startWith(angerDiary({}), { locked: true });
     for (let tries = 0; tries < 5; tries++) await app.enterPin('1111');
     await app.see(/^Too many tries\. Try again in (30|29) seconds/);
 

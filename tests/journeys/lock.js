@@ -1,4 +1,5 @@
 const sample = require('../fixtures/four-weeks.json');
+const { angerDiary } = require('../support/diaries');
 
 module.exports = (test) => {
   test('a note and a chain wait behind the lock, and behind a kill', async (app, expect) => {
@@ -88,9 +89,26 @@ module.exports = (test) => {
     await app.see('Pro is unlocked.');
   });
 
+  test('a restore closes a chain that was open, before the lock or behind it', async (app) => {
+    await app.startWith(sample, { locked: true });
+    await app.enterPin('2580');
+    await app.tab('Chains');
+    await app.tap(/^Drank after/);
+    await app.see('Behavior chain');
+    await app.restore(angerDiary({}));
+    await app.find('button', 'Export backup');
+    await app.leaveFor(61_000);
+    await app.dontSee(/^Restored/);
+    await app.enterPin('2580');
+    await app.tab('Chains');
+    await app.see('Start a chain.');
+    await app.dontSee('Behavior chain');
+  });
+
   test('changing or removing the lock asks for the PIN', async (app) => {
     await app.firstRun();
     await app.setPin('2580');
+    await app.see('Your PIN is set.');
     await app.tap('Change PIN');
     await app.enterPin('1111');
     await app.see('That is not the PIN.');
@@ -101,8 +119,10 @@ module.exports = (test) => {
     await app.see(/were not the same/);
     await app.enterPin('4444');
     await app.enterPin('4444');
+    await app.see('Your PIN was changed.');
     await app.tap('Remove lock');
     await app.enterPin('4444');
+    await app.see('The lock is off.');
     await app.find('button', 'Set a PIN');
     await app.relaunch();
     await app.find('button', 'Complete');

@@ -1,12 +1,9 @@
 const { Platform } = require('react-native');
+const { angerDiary } = require('../support/diaries');
 const { device } = require('../support/fakeDevice');
 const { appTest } = require('../support/nativeApp');
 
-async function lockedApp(app) {
-  await app.firstRun();
-  await app.setPin('2580');
-  await app.relaunch();
-}
+const lockedApp = (app) => app.startWith(angerDiary({}), { locked: true });
 
 appTest(
   'the PIN is stored as a salted hash, on this device only; a failed write sets no lock',

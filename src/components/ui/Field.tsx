@@ -1,15 +1,13 @@
 import { useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { characterCount, formatNumber, storableText } from '../../lib/text';
+import { characterCount, farPast, formatNumber, storableText } from '../../lib/text';
 import { colors, radius } from '../../lib/theme';
 import { AppText } from './AppText';
 import { layout } from './layout';
 import { Message } from './Message';
 
 const COUNTER_FROM = 0.9;
-/** Up to here a long text stays, to be trimmed. Past it, laying it out would freeze the screen. */
-const farPast = (limit: number) => Math.max(1000, 4 * limit);
 /** The platform cuts a paste this much later, so a cut one is always refused, never kept in part. */
 const CUT_MARGIN = 100;
 // Paper animates its floating label after every key, even when there is no such label.
