@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppDialog } from '../../components/ui/AppDialog';
+import { Heading } from '../../components/ui/Heading';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { layout } from '../../components/ui/layout';
+import { Paragraphs } from '../../components/ui/Paragraphs';
+import { TOPIC_MAX } from '../../lib/limits';
+import { announce } from '../../store/noticeStore';
+import { joinTopics, usePrepStore } from '../../store/prepStore';
+import { PrepFailure } from './PrepFailure';
+
+/** Each key goes straight into the topic, so a lock or a closed app loses nothing. */
+function AdditionDialog({ onClose }: { onClose: () => void }) {
+  const [earlier] = useState(() => usePrepStore.getState().toTalkAbout);
+  const [addition, setAddition] = useState('');
+  const [problem, setProblem] = useState<string | null>(null);
+
+  function add(text: string) {
+    const refusal = usePrepStore.getState().write('toTalkAbout', joinTopics(earlier, text));
+    setProblem(refusal);
+    if (!refusal) setAddition(text);
+  }
+
+  function close() {
+    onClose();
+    if (addition.trim() !== '' && !usePrepStore.getState().failure)
+      announce('Added to your next report.');
+  }
+
+  return (
+    <AppDialog title="For your next session" hasInput onDismiss={close}>
+      <Field
+        label="To talk about"
+        placeholder="It goes at the top of your report"
+        multiline
+        autoFocus
+        value={addition}
+        limit={TOPIC_MAX}
+        problem={problem}
+        onChangeText={add}
+      />
+      <PrepFailure />
+      <Button look="primary" title="Done" onPress={close} />
+      {earlier.trim() !== '' && (
+        <View style={layout.tight}>
+          <Heading>Already there</Heading>
+          <Paragraphs text={earlier} color="secondary" />
+        </View>
+      )}
+    </AppDialog>
+  );
+}
+
+/** A quiet link that adds a line to the next report's topic. */
+export function AddToTalkAbout() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        look="link"
+        icon="message-circle"
+        title="Add something to talk about"
+        style={layout.start}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen ? <AdditionDialog onClose={() => setIsOpen(false)} /> : <PrepFailure />}
+    </>
+  );
+}
