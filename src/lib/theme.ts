@@ -5,6 +5,8 @@ export const colors = {
   card: '#1a1a2e',
   border: '#2d2d44',
   input: '#2d2d44',
+  /** A chosen answer that is drawn quietly. */
+  chosen: '#4a4a68',
   outline: '#787878',
   backdrop: 'rgba(0, 0, 0, 0.7)',
   paper: '#ffffff',
@@ -37,8 +39,10 @@ export const typeScale = {
   title: { fontSize: 26, fontWeight: '800' },
   sheetTitle: { fontSize: 20, fontWeight: '700' },
   row: { fontSize: 15, fontWeight: '600' },
+  item: { fontSize: 14, fontWeight: '600' },
   body: { fontSize: 14, lineHeight: 20 },
   small: { fontSize: 13, lineHeight: 18 },
+  caption: { fontSize: 12, lineHeight: 16 },
   section: { fontSize: 12, fontWeight: '700', letterSpacing: 1.5, textTransform: 'uppercase' },
 } as const;
 

@@ -118,7 +118,7 @@ module.exports = (test) => {
     await app.type('Notes', '😀'.repeat(4000));
     await app.save();
     await app.openInHistory('January 6');
-    await app.expectStored('Self-harm', 'Yes ×3');
+    await app.expectStored('Self-harm', 'Yes, 3 times');
 
     await app.openItems();
     await app.tap('Add emotion');

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, space, TOUCH_SIZE, type ColorName } from '../../lib/theme';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { choiceKeyProps } from './keyboardAccess';
 import { SelectionFill } from './SelectionFill';
 import { Tap } from './Tap';
@@ -12,6 +13,9 @@ interface Props {
   shape: ChoiceShape;
   title: string;
   spokenName?: string;
+  /** Stands before the title. `hint` says to a screen reader what it means. */
+  icon?: IconName;
+  hint?: string;
   isChecked: boolean;
   color?: ColorName;
   isTabStop?: boolean;
@@ -24,6 +28,8 @@ export function Choice({
   shape,
   title,
   spokenName,
+  icon,
+  hint,
   isChecked,
   color = 'accent',
   isTabStop = true,
@@ -35,6 +41,7 @@ export function Choice({
       role={role}
       aria-label={spokenName ?? title}
       aria-checked={isChecked}
+      accessibilityHint={hint}
       onPress={onPress}
       style={[styles.base, styles[shape], corners]}
       {...choiceKeyProps(isTabStop)}
@@ -42,6 +49,7 @@ export function Choice({
       {isChecked && (
         <SelectionFill style={[styles.fill, corners, { backgroundColor: colors[color] }]} />
       )}
+      {icon && <Icon name={icon} color={isChecked ? 'onAccent' : 'secondary'} size={14} />}
       <AppText
         variant="row"
         color={isChecked ? 'onAccent' : 'text'}
@@ -54,7 +62,13 @@ export function Choice({
 }
 
 const styles = StyleSheet.create({
-  base: { borderWidth: 1, borderColor: colors.outline, alignItems: 'center' },
+  base: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
   cell: { flexGrow: 1, flexBasis: 0 },
   quarterCell: { flexGrow: 1, flexBasis: '20%' },
   chip: {

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { space, type ColorName } from '../../lib/theme';
 import { Choice, type ChoiceShape } from './Choice';
+import type { IconName } from './Icon';
 
 export interface RadioOption<Value> {
   value: Value;
   title: string;
   spokenName?: string;
+  icon?: IconName;
+  hint?: string;
 }
 
 interface Props<Value> {
@@ -30,15 +33,15 @@ export function RadioGroup<Value>({
     <View
       role="radiogroup"
       aria-label={name}
+      collapsable={false}
       style={[styles.group, shape === 'chip' && styles.chips]}
     >
-      {options.map(({ value, title, spokenName }, index) => (
+      {options.map(({ value, ...words }, index) => (
         <Choice
           key={String(value)}
           role="radio"
           shape={shape}
-          title={title}
-          spokenName={spokenName}
+          {...words}
           color={color}
           isChecked={index === selectedIndex}
           isTabStop={index === Math.max(0, selectedIndex)}

@@ -1,4 +1,10 @@
-import { COUNT_MAX, RATING_MAX, USEFULNESS_MAX } from '../../lib/limits';
+import {
+  AMOUNT_DECIMALS,
+  AMOUNT_MAX,
+  COUNT_MAX,
+  RATING_MAX,
+  USEFULNESS_MAX,
+} from '../../lib/limits';
 import type { Answer, ItemKind, MedStatus } from '../../types/diary';
 
 export const UNANSWERED: Answer = {
@@ -40,9 +46,23 @@ export function medicationAnswer(medStatus: MedStatus): Answer {
   return { ...UNANSWERED, medStatus };
 }
 
+export function amountAnswer(amount: number | null): Answer {
+  return { ...UNANSWERED, amount };
+}
+
 /** A count that contradicts the new Yes or No is dropped. */
 export function withActed({ count }: Answer, acted: boolean): Answer {
   return { ...UNANSWERED, acted, count: count !== null && count > 0 === acted ? count : null };
+}
+
+/** Still a Yes at 0, which may be a key on the way to another count. */
+export function countAnswer(count: number | null): Answer {
+  return { ...UNANSWERED, acted: true, count };
+}
+
+/** The answer as it is stored: a count that was left at 0 means No. */
+export function settledAnswer(answer: Answer): Answer {
+  return answer.count === 0 ? withActed(answer, false) : answer;
 }
 
 export function withCount({ acted }: Answer, count: number | null): Answer {
@@ -62,17 +82,41 @@ export function readCount(text: string): { count: number | null; problem: string
   };
 }
 
-/** What "Rest are 0" and "Rest are No" fill in. */
-export const QUIET_ANSWERS: Partial<Record<ItemKind, Answer>> = {
+/** What "Rest are 0" and "Rest are No" fill in. Null for kinds that are answered one by one. */
+export const QUIET_ANSWERS: Record<ItemKind, Answer | null> = {
   emotion: ratingAnswer(0),
   urge: ratingAnswer(0),
   target: withActed(UNANSWERED, false),
+  skill: null,
+  amount: null,
+  medication: null,
 };
 
-/** Whether the card's own controls could have produced this answer. */
+/** 0, No and a medication taken are drawn quietly, so that the rest stands out. */
+export function isOrdinary(kind: ItemKind, answer: Answer): boolean {
+  switch (kind) {
+    case 'emotion':
+    case 'urge':
+      return answer.value === 0;
+    case 'target':
+      return answer.acted === false;
+    case 'skill':
+      return false;
+    case 'amount':
+      return answer.amount === 0;
+    case 'medication':
+      return answer.medStatus === 'taken';
+  }
+}
+
+function isAmount(amount: number): boolean {
+  return amount >= 0 && amount <= AMOUNT_MAX && Number(amount.toFixed(AMOUNT_DECIMALS)) === amount;
+}
+
+/** Whether saving a card could have stored this answer. */
 export function fitsKind(kind: ItemKind, answer: Answer): boolean {
   if (!isAnswered(answer)) return true;
-  const { value, acted, medStatus } = answer;
+  const { value, acted, medStatus, amount } = answer;
   switch (kind) {
     case 'emotion':
     case 'urge':
@@ -82,7 +126,7 @@ export function fitsKind(kind: ItemKind, answer: Answer): boolean {
     case 'skill':
       return (value ?? 0) <= USEFULNESS_MAX && sameAnswer(answer, skillAnswer(value));
     case 'amount':
-      return sameAnswer(answer, { ...UNANSWERED, amount: answer.amount });
+      return amount !== null && isAmount(amount) && sameAnswer(answer, amountAnswer(amount));
     case 'medication':
       return medStatus !== null && sameAnswer(answer, medicationAnswer(medStatus));
   }

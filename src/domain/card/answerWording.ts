@@ -1,6 +1,6 @@
 import { RATING_MAX, USEFULNESS_MAX } from '../../lib/limits';
+import { counted } from '../../lib/text';
 import type { Answer, DayStatus, ItemKind, MedStatus } from '../../types/diary';
-import { isAnswered } from './answerRules';
 
 export interface Scale {
   max: number;
@@ -35,10 +35,26 @@ export function wordActed(acted: boolean): string {
   return acted ? 'Yes' : 'No';
 }
 
+/** Null when the kind's own field holds nothing. */
+function wordsFor(kind: ItemKind, answer: Answer): string | null {
+  const { value, acted, count, medStatus, amount } = answer;
+  switch (kind) {
+    case 'emotion':
+    case 'urge':
+      return value === null ? null : String(value);
+    case 'target':
+      if (acted === null) return null;
+      return count ? `${wordActed(acted)}, ${counted(count, 'time')}` : wordActed(acted);
+    case 'skill':
+      if (!acted) return null;
+      return value === null ? 'Used' : `Useful ${value} of ${USEFULNESS_MAX}`;
+    case 'amount':
+      return amount === null ? null : String(amount);
+    case 'medication':
+      return medStatus && MED_WORDS[medStatus];
+  }
+}
+
 export function wordAnswer(kind: ItemKind, answer: Answer): string {
-  if (!isAnswered(answer)) return 'Unanswered';
-  if (answer.medStatus !== null) return MED_WORDS[answer.medStatus];
-  if (kind === 'skill') return answer.value === null ? 'Used' : `Used, ${answer.value}`;
-  if (answer.acted === null) return String(answer.value);
-  return wordActed(answer.acted) + (answer.count ? ` ×${answer.count}` : '');
+  return wordsFor(kind, answer) ?? 'Unanswered';
 }

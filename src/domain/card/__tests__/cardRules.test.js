@@ -23,7 +23,7 @@ test('0 and No are worded as answers', () => {
   expect(wordAnswer('emotion', ratingAnswer(0))).toBe('0');
   expect(wordAnswer('emotion', UNANSWERED)).toBe('Unanswered');
   expect(wordAnswer('target', acted(false, 0))).toBe('No');
-  expect(wordAnswer('skill', { ...UNANSWERED, acted: true, value: 0 })).toBe('Used, 0');
+  expect(wordAnswer('skill', { ...UNANSWERED, acted: true, value: 0 })).toBe('Useful 0 of 7');
 });
 
 test('"Rest are 0" spares answers, and items added since a past card', () => {
