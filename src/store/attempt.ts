@@ -25,6 +25,8 @@ const FAILURE_WORDS: Record<ErrorCode, string> = {
   erase: 'The diary could not be erased. Nothing was changed.',
   cleanUp: 'Some leftover data could not be cleared from this device.',
   protection: 'The device did not apply a privacy setting. Restart the app to try again.',
+  offline: 'This browser could not keep a copy of the app, so it needs a connection to start.',
+  install: 'The browser could not install the app. Try from its own menu.',
   crisisLink: 'This device could not open that. Use the number shown, on any phone.',
 };
 

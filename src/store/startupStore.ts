@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { openDiaryDatabase, withDatabase } from '../data/db/connection';
 import { readOpenedDiary } from '../data/repositories/openingRepository';
-import { databaseFolder, protectStorage } from '../services/device/storageProtection';
+import { databaseFolder } from '../services/device/storageProtection';
 import { sweepExports } from '../services/files/fileService';
 import { deletePinRecord } from '../services/lock/pinService';
 import { watchForCrashes } from '../services/telemetry/crashWatch';
@@ -12,6 +12,7 @@ import { useClockStore } from './clockStore';
 import { beginDiary } from './diaryLifetime';
 import { usePreferencesStore } from './preferencesStore';
 import { startBlankDiary } from './replaceDiary';
+import { useStorageStore, watchForInstallOffer } from './storageStore';
 import { startTiming } from './telemetryEvents';
 
 interface StartupState {
@@ -29,7 +30,7 @@ async function tidyDevice(): Promise<void> {
   await attemptOrNotify('cleanUp', () =>
     Promise.all([sweepExports(), hasLock || deletePinRecord()]),
   );
-  await attemptOrNotify('protection', protectStorage);
+  await useStorageStore.getState().protect();
 }
 
 export const useStartupStore = create<StartupState>()((set, get) => ({
@@ -63,5 +64,6 @@ export const useStartupStore = create<StartupState>()((set, get) => ({
 export function launch(): void {
   const { noteCrash, start } = useStartupStore.getState();
   watchForCrashes(noteCrash);
+  watchForInstallOffer();
   void start();
 }

@@ -34,6 +34,8 @@ export type ErrorCode =
   | 'erase'
   | 'cleanUp'
   | 'protection'
+  | 'offline'
+  | 'install'
   | 'crisisLink';
 
 /** No field is free text, so nothing from the diary can fit in an event. */

@@ -32,7 +32,7 @@ appTest(
 
     for (const [call, button, message] of [
       ['pdf', 'Share PDF', 'The PDF could not be shared.'],
-      ['file.move', 'Print', 'The report could not be printed.'],
+      ['file.write', 'Print', 'The report could not be printed.'],
       ['share', 'Share PDF', 'The PDF could not be shared.'],
       ['print', 'Print', 'The report could not be printed.'],
     ]) {

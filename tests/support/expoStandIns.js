@@ -1,11 +1,10 @@
 // jest-expo's own stand-ins fail silently (every digest is ""), so these really do the work.
 const crypto = require('node:crypto');
 const { connect, device } = require('./fakeDevice');
+const { Directory, File, inScope, USERS_OWN_FILE } = require('./fakeFiles');
 
-/** Android's picker hands this over. It is not in `device.files`, so deleting it throws. */
-const USERS_OWN_FILE = 'content://documents/picked';
+const isIos = () => require('react-native').Platform.OS === 'ios';
 
-const uriOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
 /** An async device call that is logged, and fails while it is broken. */
 const logged =
   (name, action = () => {}) =>
@@ -14,60 +13,44 @@ const logged =
     return action(...args);
   };
 
-class File {
-  constructor(...parts) {
-    this.uri = uriOf(parts);
-  }
-  get exists() {
-    return device.files.has(this.uri);
-  }
-  get size() {
-    return device.files.get(this.uri).length;
-  }
-  async bytes() {
-    device.call('file.read');
-    return new Uint8Array(
-      this.uri === USERS_OWN_FILE ? device.picked.bytes : device.files.get(this.uri),
-    );
-  }
-  write(content) {
-    device.call('file.write');
-    device.files.set(this.uri, Buffer.from(content));
-  }
-  delete() {
-    if (!device.files.delete(this.uri)) throw new Error('No such file');
-  }
-  async move(target) {
-    device.call('file.move');
-    if (target.exists) throw new Error('The destination exists');
-    device.files.set(target.uri, device.files.get(this.uri));
-    this.delete();
-    this.uri = target.uri;
-  }
-}
-
-class Directory {
-  constructor(...parts) {
-    this.uri = uriOf(parts);
-  }
-  get contents() {
-    return [...device.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
-  }
-  get exists() {
-    return this.contents.length > 0;
-  }
-  create() {}
-  delete() {
-    device.call('folder.delete');
-    this.contents.forEach((uri) => device.files.delete(uri));
-  }
+/** iOS refuses anything but exact base64. */
+function binary(input) {
+  if (typeof input !== 'string') return Buffer.from(input);
+  const bytes = Buffer.from(input, 'base64');
+  if (bytes.toString('base64') !== input) throw new Error('Invalid base64');
+  return bytes;
 }
 
 function sealedData(combined) {
   if (typeof combined === 'string') throw new Error('Android takes bytes only');
   if (combined.length < 28) throw new Error('Too short for a nonce and a tag');
-  return { bytes: Buffer.from(combined), combined: async () => new Uint8Array(combined) };
+  const bytes = Buffer.from(combined);
+  const formatted = (part, format) =>
+    format === 'base64' ? part.toString('base64') : new Uint8Array(part);
+  return {
+    bytes,
+    combined: async (format) => formatted(bytes, format),
+    iv: async (format) => formatted(bytes.subarray(0, 12), format),
+    // Its types offer `encoding`, which neither phone reads.
+    ciphertext: async ({ includeTag } = {}) =>
+      formatted(bytes.subarray(12, includeTag ? undefined : -16)),
+  };
 }
+
+/** Failures are results. Only a broken activity throws. */
+function biometricResult() {
+  const { enrolled, passes, error } = device.biometrics;
+  if (!enrolled) return { success: false, error: isIos() ? 'not_enrolled' : 'not_available' };
+  return passes ? { success: true } : { success: false, error };
+}
+
+const diaryPrivacy = {
+  excludeFolder: logged('excludeFolder'),
+  // A sheet that is closed from outside never reports back.
+  closeSystemSheets: logged('closeSystemSheets', () => {
+    if (device.sheet?.name !== 'pick') device.sheet = null;
+  }),
+};
 
 module.exports = {
   sqlite: {
@@ -79,7 +62,10 @@ module.exports = {
     randomUUID: () => crypto.randomUUID(),
     getRandomBytesAsync: logged('random', (count) => new Uint8Array(crypto.randomBytes(count))),
     AESEncryptionKey: { import: async (bytes) => Buffer.from(bytes) },
-    AESSealedData: { fromCombined: sealedData },
+    AESSealedData: {
+      fromCombined: sealedData,
+      fromParts: (nonce, tagged) => sealedData(Buffer.concat([binary(nonce), binary(tagged)])),
+    },
     async aesEncryptAsync(plain, key, { nonce: { length } }) {
       device.call('encrypt');
       const nonce = crypto.randomBytes(length);
@@ -107,40 +93,51 @@ module.exports = {
 
   localAuthentication: {
     SecurityLevel: { BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
-    getEnrolledLevelAsync: async () => (device.biometrics.enrolled ? 3 : 2),
-    authenticateAsync: logged('biometrics', () => ({ success: device.biometrics.passes })),
+    getEnrolledLevelAsync: async () => {
+      const { enrolled, error } = device.biometrics;
+      return enrolled && !(isIos() && error === 'lockout') ? 3 : 2;
+    },
+    authenticateAsync: logged('biometrics', biometricResult),
   },
 
-  fileSystem: { File, Directory, Paths: { cache: 'file:///cache' } },
+  fileSystem: { File, Directory, Paths: { cache: 'file:///cache', document: 'file:///documents' } },
 
   // The "PDF" is the HTML itself. Real PDFs are checked in the browser tests.
   print: {
-    printToFileAsync: logged('pdf', ({ html }) => {
-      const uri = `file:///cache/Print/${crypto.randomUUID()}.pdf`;
+    printToFileAsync: logged('pdf', ({ html, base64 }) => {
+      const cache = device.isExpoGo && !isIos() ? 'file:///expo-go/cache' : 'file:///cache';
+      const uri = `${cache}/Print/${crypto.randomUUID()}.pdf`;
       device.files.set(uri, Buffer.from(html));
-      return { uri };
+      return { uri, base64: base64 ? Buffer.from(html).toString('base64') : null };
     }),
-    printAsync: logged('print', ({ uri }) => {
+    printAsync: logged('print', async ({ uri }) => {
+      if (device.isPrinting) throw new Error('Another print request is already in progress');
       if (device.printError) throw device.printError;
       device.printed.push({ uri, text: device.files.get(uri).toString() });
+      // Android answers as soon as its dialog is up.
+      if (!isIos()) return;
+      device.isPrinting = true;
+      await device.showSheet('print');
+      device.isPrinting = false;
     }),
   },
 
   sharing: {
-    shareAsync: logged(
-      'share',
-      (uri) => void device.shared.push({ uri, text: device.files.get(uri).toString() }),
-    ),
+    shareAsync: logged('share', async (uri) => {
+      if (device.sheet) throw new Error('Another sheet is open');
+      device.shared.push({ uri, text: device.files.get(inScope(uri)).toString() });
+      await device.showSheet('share');
+    }),
   },
 
   documentPicker: {
-    getDocumentAsync: logged('pick', ({ type }) => {
+    getDocumentAsync: logged('pick', async ({ type }) => {
+      await device.showSheet('pick');
       const { picked } = device;
       if (!picked || (type !== '*/*' && type !== picked.mimeType))
         return { canceled: true, assets: null };
-      const isIos = require('react-native').Platform.OS === 'ios';
-      const uri = isIos ? 'file:///tmp/Inbox/picked' : USERS_OWN_FILE;
-      if (isIos) device.files.set(uri, picked.bytes);
+      const uri = isIos() ? 'file:///tmp/Inbox/picked' : USERS_OWN_FILE;
+      if (isIos()) device.files.set(uri, picked.bytes);
       return {
         canceled: false,
         assets: [{ uri, size: picked.bytes.length, mimeType: picked.mimeType }],
@@ -153,8 +150,11 @@ module.exports = {
     allowScreenCaptureAsync: logged('capture.allow'),
   },
 
-  diaryPrivacy: {
-    excludeFolder: logged('excludeFolder'),
-    closeSystemSheets: logged('closeSystemSheets'),
+  expo: {
+    isRunningInExpoGo: () => device.isExpoGo,
+    requireOptionalNativeModule: (name) =>
+      name === 'DiaryPrivacy' && isIos() && device.hasPrivacyModule && !device.isExpoGo
+        ? diaryPrivacy
+        : null,
   },
 };

@@ -25,7 +25,15 @@ const device = {
       printed: [],
       picked: null,
       printError: null,
-      biometrics: { enrolled: true, passes: false },
+      /** `error` is what a prompt that does not pass reports. */
+      biometrics: { enrolled: true, passes: false, error: 'user_cancel' },
+      isExpoGo: false,
+      hasPrivacyModule: true,
+      /** While true, the share sheet, print dialog and picker stay up until `closeSheet`. */
+      holdsSheets: false,
+      sheet: null,
+      isPrinting: false,
+      keyboard: { height: 0, listeners: new Set() },
     });
   },
 
@@ -36,6 +44,22 @@ const device = {
 
   callsTo(name) {
     return this.calls.filter((call) => call.name === name).map((call) => call.args);
+  },
+
+  /** Resolves when the user is done with a system sheet. */
+  async showSheet(name) {
+    if (this.holdsSheets) await new Promise((finish) => (this.sheet = { name, finish }));
+  },
+
+  closeSheet() {
+    this.sheet.finish();
+    this.sheet = null;
+  },
+
+  setKeyboardHeight(height) {
+    if (height === this.keyboard.height) return;
+    this.keyboard.height = height;
+    this.keyboard.listeners.forEach((listener) => listener());
   },
 
   /** Makes the next statement that matches fail, once. */
@@ -74,6 +98,7 @@ const device = {
 
   killApp() {
     this.launches += 1;
+    Object.assign(this, { sheet: null, isPrinting: false });
     this.databaseBytes();
   },
 };

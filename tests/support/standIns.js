@@ -10,20 +10,13 @@ jest.mock('expo-print', () => mockExpo.print);
 jest.mock('expo-sharing', () => mockExpo.sharing);
 jest.mock('expo-document-picker', () => mockExpo.documentPicker);
 jest.mock('expo-screen-capture', () => mockExpo.screenCapture);
-jest.mock('expo', () => ({
-  requireOptionalNativeModule: (name) =>
-    name === 'DiaryPrivacy' && require('react-native').Platform.OS === 'ios'
-      ? mockExpo.diaryPrivacy
-      : null,
-}));
+jest.mock('expo', () => mockExpo.expo);
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => require('./fakeKeyboard'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -36,7 +29,7 @@ jest.mock('@expo/vector-icons/Feather', () => ({
   default: () => null,
 }));
 
-jest.mock('react-native-gifted-charts', () => ({ LineChart: 'LineChart' }));
+jest.mock('react-native-gifted-charts', () => ({ BarChart: 'BarChart', LineChart: 'LineChart' }));
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
   default: { View: 'View' },

@@ -54,7 +54,7 @@ export function Sheet({ title, onClose, children }: Props) {
           handleComponent={Handle}
           onClose={onClose}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               style={[layout.column, styles.content, { paddingBottom: insets.bottom + space.xl }]}
             >

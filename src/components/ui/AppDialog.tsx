@@ -6,6 +6,7 @@ import { colors, radius, space } from '../../lib/theme';
 import { Heading } from './Heading';
 import { ModalContent } from './ModalContent';
 import { Overlay } from './Overlay';
+import { useKeyboardHeight } from './softKeyboard';
 
 interface Props {
   title: string;
@@ -20,7 +21,8 @@ interface Props {
 export function AppDialog({ title, onDismiss, hasInput = false, children }: Props) {
   // In points: on iOS, Paper measures a percentage against the dialog's own height.
   const { top, bottom } = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - top - bottom - 2 * space.gutter;
+  const covered = Math.max(bottom, useKeyboardHeight());
+  const maxHeight = useWindowDimensions().height - top - covered - 2 * space.gutter;
   return (
     <Overlay>
       <Dialog
@@ -46,7 +48,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '92%',
     maxWidth: 440,
-
     marginHorizontal: 0,
     marginVertical: 0,
     backgroundColor: colors.card,

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 interface Props {
-  onCrash: () => void;
+  onCrash: (error: Error) => void;
   children: ReactNode;
 }
 
@@ -13,8 +13,8 @@ export class CrashBoundary extends Component<Props, { hasCrashed: boolean }> {
     return { hasCrashed: true };
   }
 
-  override componentDidCatch() {
-    this.props.onCrash();
+  override componentDidCatch(error: Error) {
+    this.props.onCrash(error);
   }
 
   override render() {

@@ -6,11 +6,16 @@ export { KeyboardProvider as KeyboardRoot } from 'react-native-keyboard-controll
 /** Room under the cursor for a field's counter and message. */
 const CURSOR_CLEARANCE = 64;
 
+export interface FormScrollProps extends ScrollViewProps {
+  /** The height of a bar that rides on the keyboard. */
+  barHeight: number;
+}
+
 /** Android is edge-to-edge and does not resize for the keyboard, so this follows the cursor. */
-export function FormScroll(props: ScrollViewProps) {
+export function FormScroll({ barHeight, ...props }: FormScrollProps) {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={CURSOR_CLEARANCE}
+      bottomOffset={CURSOR_CLEARANCE + barHeight}
       keyboardDismissMode="interactive"
       {...props}
     />

@@ -19,6 +19,8 @@ export function ModalContent({ name, onDismiss, style, children }: Props) {
       ref={frame}
       role="dialog"
       aria-modal
+      // A View does not map aria-modal on phones. This also keeps it from being flattened away.
+      accessibilityViewIsModal
       aria-label={name}
       tabIndex={-1}
       onAccessibilityEscape={onDismiss}

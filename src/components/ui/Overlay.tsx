@@ -1,6 +1,14 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { CrashBoundary } from './CrashBoundary';
 import { unreachableProps } from './keyboardAccess';
 import { layout } from './layout';
 
@@ -32,9 +40,18 @@ export function OverlayHost({ children }: Props) {
 /** Draws above the app for as long as it is mounted. */
 export function Overlay({ children }: Props) {
   const setCount = useContext(CountOverlays);
+  const [crash, setCrash] = useState<{ error: Error } | null>(null);
+  // The sheet would open under the keyboard. Early, so that a dialog's own field can raise it again.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     setCount((count) => count + 1);
     return () => setCount((count) => count - 1);
   }, [setCount]);
-  return <Portal>{children}</Portal>;
+  // Paper draws a portal outside every boundary, so its crash is caught there and thrown again here.
+  if (crash) throw crash.error;
+  return (
+    <Portal>
+      <CrashBoundary onCrash={(error) => setCrash({ error })}>{children}</CrashBoundary>
+    </Portal>
+  );
 }

@@ -1,9 +1,10 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../lib/theme';
 import { FormScroll } from './FormScroll';
 import { layout } from './layout';
+import { AboveKeyboard } from './softKeyboard';
 
 /** Drawn between a page's content and its bottom bar, where it covers nothing and moves neither. */
 export const PageNotice = createContext<ReactNode>(null);
@@ -22,6 +23,7 @@ interface Props {
 export function Page({ top, bottom, scrolls = true, standsAlone = false, children }: Props) {
   const insets = useSafeAreaInsets();
   const notice = useContext(PageNotice);
+  const [barHeight, setBarHeight] = useState(0);
   return (
     <View
       style={[
@@ -36,6 +38,7 @@ export function Page({ top, bottom, scrolls = true, standsAlone = false, childre
       )}
       {scrolls ? (
         <FormScroll
+          barHeight={barHeight}
           style={layout.fill}
           contentContainerStyle={[layout.column, styles.content]}
           keyboardShouldPersistTaps="handled"
@@ -45,12 +48,14 @@ export function Page({ top, bottom, scrolls = true, standsAlone = false, childre
       ) : (
         children
       )}
-      {notice}
-      {bottom && (
-        <View style={styles.bottom}>
-          <View style={[layout.column, layout.tight]}>{bottom}</View>
-        </View>
-      )}
+      <AboveKeyboard onHeight={setBarHeight}>
+        {notice}
+        {bottom && (
+          <View style={styles.bottom}>
+            <View style={[layout.column, layout.tight]}>{bottom}</View>
+          </View>
+        )}
+      </AboveKeyboard>
     </View>
   );
 }
@@ -59,5 +64,10 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   top: { borderBottomWidth: 1, borderColor: colors.border },
   content: { paddingVertical: space.gutter, gap: space.xl },
-  bottom: { borderTopWidth: 1, borderColor: colors.border, paddingVertical: space.sm },
+  bottom: {
+    backgroundColor: colors.page,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    paddingVertical: space.sm,
+  },
 });

@@ -9,7 +9,9 @@ import { Panel } from '../../components/ui/Panel';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { usePreferencesStore } from '../../store/preferencesStore';
+import { useStorageStore } from '../../store/storageStore';
 import { EraseDialog } from '../overlays/EraseDialog';
+import { StorageNote } from '../overlays/StorageNote';
 import { BackupSection } from './BackupSection';
 import { LockSection } from './LockSection';
 import { ProSection } from './ProSection';
@@ -18,17 +20,19 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const analyticsOptOut = usePreferencesStore((state) => state.analyticsOptOut);
   const setAnalyticsOptOut = usePreferencesStore((state) => state.setAnalyticsOptOut);
+  const risk = useStorageStore((state) => state.risk);
   const [isErasing, setIsErasing] = useState(false);
 
   return (
     <Page>
-      <PageTitle title="Settings" subtitle="Everything stays on this device" />
+      <PageTitle title="Settings" subtitle="Your card, your lock and your backups" />
       <ListRow
         title="Items"
         detail="Emotions, urges, behaviors, skills and medication"
         onPress={() => navigation.navigate('Items')}
       />
       <LockSection />
+      <StorageNote isInSettings />
       <BackupSection />
       <ProSection />
       <Section title="Privacy">
@@ -48,7 +52,7 @@ export function SettingsScreen() {
         </Panel>
       </Section>
       <Section title="Disclaimer">
-        <DisclaimerText />
+        <DisclaimerText risk={risk} />
       </Section>
       {isErasing && (
         <EraseDialog title="Erase the whole diary?" onCancel={() => setIsErasing(false)} />
