@@ -9,7 +9,13 @@ export interface ChainForm extends Omit<Chain, 'targetLabelSnapshot' | 'status' 
   links: Pick<ChainLink, 'id' | 'text'>[];
 }
 
-export type ChainSummary = Pick<Chain, 'id' | 'title' | 'date' | 'targetLabelSnapshot' | 'status'>;
+/** What a new chain is about, filled in before its editor opens. */
+export type ChainStart = Pick<Chain, 'date' | 'targetItemId'>;
+
+export type ChainSummary = Pick<
+  Chain,
+  'id' | 'title' | 'date' | 'targetItemId' | 'targetLabelSnapshot' | 'status'
+>;
 
 export interface ChainListRow extends Omit<ChainSummary, 'status'> {
   /** Null for a chain that was started but never saved. */

@@ -1,32 +1,25 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { targetLabel } from '../../domain/chains/chainRules';
 import { dateWithYear } from '../../lib/dayLabels';
 import { kindColors } from '../../lib/theme';
-import type { ChainForm, StoredChain } from '../../types/chain';
-import type { Day, Item } from '../../types/diary';
+import type { ChainStart } from '../../types/chain';
+import type { Day } from '../../types/diary';
 import { DayPickerDialog } from '../calendar/DayPickerDialog';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
-import { RadioGroup } from '../ui/RadioGroup';
+import { RadioGroup, type RadioOption } from '../ui/RadioGroup';
 
-interface Props {
-  form: ChainForm;
-  stored: StoredChain | null;
-  items: Item[];
+interface Props extends ChainStart {
+  targets: RadioOption<string>[];
   today: Day;
-  onChange: (changes: Partial<ChainForm>) => void;
+  onChange: (changes: Partial<ChainStart>) => void;
 }
 
 /** The day and the target behavior that a chain is linked to. Both are optional. */
-export function ChainContext({ form, stored, items, today, onChange }: Props) {
+export function ChainContext({ date, targetItemId, targets, today, onChange }: Props) {
   const [isPicking, setIsPicking] = useState(false);
-  const linkedIds = [form.targetItemId, stored?.targetItemId];
-  const targets = items
-    .filter((item) => item.kind === 'target' && (!item.archived || linkedIds.includes(item.id)))
-    .map((item) => ({ value: item.id, title: targetLabel(item, stored) }));
 
   return (
     <Panel>
@@ -34,10 +27,10 @@ export function ChainContext({ form, stored, items, today, onChange }: Props) {
       <View style={layout.spread}>
         <Button
           icon="calendar"
-          title={form.date ? dateWithYear(form.date) : 'Choose a day'}
+          title={date ? dateWithYear(date) : 'Choose a day'}
           onPress={() => setIsPicking(true)}
         />
-        {form.date && (
+        {date && (
           <Button
             look="link"
             color="secondary"
@@ -46,7 +39,7 @@ export function ChainContext({ form, stored, items, today, onChange }: Props) {
           />
         )}
       </View>
-      {!form.date && (
+      {!date && (
         <AppText variant="small" color="secondary">
           A chain needs a day to be included in a report.
         </AppText>
@@ -57,15 +50,15 @@ export function ChainContext({ form, stored, items, today, onChange }: Props) {
         shape="chip"
         color={kindColors.target}
         options={[{ value: null, title: 'None' }, ...targets]}
-        selected={form.targetItemId}
-        onSelect={(targetItemId) => onChange({ targetItemId })}
+        selected={targetItemId}
+        onSelect={(id) => onChange({ targetItemId: id })}
       />
       {isPicking && (
         <DayPickerDialog
           title="Day of the event"
-          selected={form.date}
+          selected={date}
           latest={today}
-          onPick={(date) => onChange({ date })}
+          onPick={(day) => onChange({ date: day })}
           onClose={() => setIsPicking(false)}
         />
       )}

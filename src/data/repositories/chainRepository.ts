@@ -1,6 +1,6 @@
 import { groupBy } from '../../lib/lists';
 import type { ChainSummary, StoredChain } from '../../types/chain';
-import type { Chain, ChainLink, DayRange, DiaryTables } from '../../types/diary';
+import type { Chain, ChainLink, Day, DayRange, DiaryTables } from '../../types/diary';
 import type { Sql } from '../db/connection';
 import { insertRows, selectRows, type Table } from '../db/tables';
 
@@ -57,10 +57,22 @@ export async function readChainsIn(sql: Sql, { start, end }: DayRange): Promise<
   return joined(await readChainTables(sql, 'WHERE date BETWEEN ? AND ?', [start, end]));
 }
 
+const SUMMARIES = `SELECT id, title, date, target_item_id AS targetItemId,
+  target_label_snapshot AS targetLabelSnapshot, status FROM chains`;
+
+/** Newest first. */
 export function readChainSummaries(sql: Sql): Promise<ChainSummary[]> {
   return sql.getAllAsync(
-    `SELECT id, title, date, target_label_snapshot AS targetLabelSnapshot, status FROM chains
-     ORDER BY coalesce(date, date(updated_at)) DESC, updated_at DESC`,
+    `${SUMMARIES} ORDER BY coalesce(date, date(updated_at)) DESC, updated_at DESC`,
+  );
+}
+
+/** One day's chains, and those of any day that have unsaved changes, both found by index. */
+export function readChainSummariesFor(sql: Sql, date: Day): Promise<ChainSummary[]> {
+  return sql.getAllAsync(
+    `${SUMMARIES} WHERE date = ? OR id IN (SELECT key FROM unsaved_work WHERE subject = 'chain')
+     ORDER BY updated_at DESC`,
+    [date],
   );
 }
 
