@@ -3,6 +3,7 @@ const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
+const { scripts } = require('../../package.json');
 
 let project;
 const read = (file) => fs.readFileSync(path.join(project, file), 'utf8');
@@ -69,4 +70,29 @@ test('iOS asks for Face ID alone, shares no files and links the backup exclusion
   expect(
     run([require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'apple', '--json']),
   ).toContain('DiaryPrivacyModule');
+});
+
+test('iOS adopts scenes, without which a build for iOS 27 stops at launch', () => {
+  expect(read('ios/DiaryCard/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/,
+  );
+  expect(read('ios/DiaryCard/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+});
+
+test('Android sends Back to the app, which closes its sheets and dialogs with it', () => {
+  expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
+    'android:enableOnBackInvokedCallback="false"',
+  );
+});
+
+test('the phone command alone lets the Expo CLI see its sign-in', () => {
+  const offlineFlagOf = (script) => {
+    const [runner, ...options] = scripts[script].split(' expo ')[0].split(' ').slice(1);
+    const print = ['--call', 'node --print process.env.EXPO_OFFLINE'];
+    const env = { ...process.env, EXPO_OFFLINE: undefined };
+    return execFileSync(process.execPath, [runner, ...options, ...print], { env })
+      .toString()
+      .trim();
+  };
+  expect(['start', 'start:phone'].map(offlineFlagOf)).toEqual(['1', 'undefined']);
 });

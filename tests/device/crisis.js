@@ -1,0 +1,53 @@
+const { BackHandler, DeviceEventEmitter, Platform } = require('react-native');
+const { device } = require('../support/fakeDevice');
+
+const isIos = Platform.OS === 'ios';
+
+module.exports = (appTest) => {
+  appTest('the links open the dialer and messages, even when the diary cannot', async (app) => {
+    device.broken.add('sqlite.open');
+    await app.launch();
+    await app.see('The diary did not open');
+    await app.tap('Crisis help');
+    expect(app.screen.getByLabelText('Help is available now').props).toMatchObject({
+      accessibilityViewIsModal: true,
+    });
+    for (const name of ['Call 911', 'Call 988', 'Text 988', 'Text HOME to 741741'])
+      await app.tap(name);
+    expect(device.callsTo('openURL').flat()).toEqual([
+      'tel:911',
+      'tel:988',
+      'sms:988',
+      `sms:741741${isIos ? '&' : '?'}body=HOME`,
+    ]);
+
+    device.broken.add('openURL');
+    await app.tap('Call 988');
+    await app.see(/could not open that/);
+  });
+
+  if (isIos) return;
+
+  appTest('Back closes the sheet, a dialog and a screen, one at a time', async (app) => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    const pressBack = () => app.act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await app.firstRun();
+    await app.tap('Crisis help');
+    app.screen.UNSAFE_getByType('BottomSheet');
+    await pressBack();
+    expect(app.wholeScreen()).not.toMatch(/Call 988/);
+
+    await app.openItems();
+    await app.tap('Add emotion');
+    await app.field('Name');
+    await pressBack();
+    await app.find('button', 'Add emotion');
+    await pressBack();
+    await app.find('button', 'Erase all data');
+    await pressBack();
+    await app.find('button', 'Complete');
+    expect(exitApp).not.toHaveBeenCalled();
+    await pressBack();
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+};

@@ -1,0 +1,82 @@
+const sample = require('../fixtures/four-weeks.json');
+const { angerDiary } = require('../support/diaries');
+const { device } = require('../support/fakeDevice');
+
+module.exports = (appTest) => {
+  appTest('a failed read is an error, never an empty diary', async (app) => {
+    await app.startWith(angerDiary({ '-1': 4 }));
+    const before = device.dump();
+    device.failSql(/FROM settings/);
+    await app.relaunch();
+    await app.see('The diary did not open');
+    await app.tap('Retry');
+
+    await app.find('button', 'Complete');
+    device.failSql(/FROM day_cards/);
+    await app.tap('Previous day');
+    await app.see(/could not be read/);
+    await app.expectCount('button', 'Complete', 0);
+    await app.tap('Retry');
+    await app.expectAnswer('Anger', 4);
+
+    device.failSql(/FROM day_cards/);
+    await app.tab('History');
+    await app.see(/could not be read/);
+    await app.dontSee("Fill in today's card.");
+    await app.tap('Retry');
+    await app.find('button', /^Card of Tuesday/);
+    expect(device.dump()).toEqual(before);
+  });
+
+  appTest('a failed save names a full disk, keeps the form and offers a retry', async (app) => {
+    await app.firstRun();
+    device.failSql(/unsaved_work/);
+    await app.answer('Anger', 3);
+    await app.see(/unsaved changes could not be stored/);
+    device.failSql(/COMMIT/, 'database or disk is full');
+    await app.tap('Complete');
+    await app.see(/^Storage is full/);
+    await app.dontSee('Saved');
+    await app.expectAnswer('Anger', 3);
+    await app.tap('Retry');
+    await app.see('Jan 6: Complete');
+  });
+
+  appTest('each device failure during a backup shows an error and changes nothing', async (app) => {
+    await app.startWith(sample);
+    const before = device.dump();
+    await app.tab('Settings');
+    await app.tap('Encrypt with a passphrase', 'switch');
+    await app.type('Passphrase', 'short');
+    await app.tap('Export backup');
+    await app.see('Use at least 8 characters.');
+    await app.see('The two passphrases are not the same.');
+    await app.type('Passphrase', 'long enough');
+    await app.type('Repeat passphrase', 'long enough');
+
+    for (const [exportCall, restoreCall] of [
+      ['random', 'pick'],
+      ['encrypt', 'file.read'],
+      ['file.write', 'pick'],
+      ['share', 'pick'],
+    ]) {
+      device.broken = new Set([exportCall, restoreCall]);
+      await app.tap('Export backup');
+      await app.see('The backup could not be made or shared.');
+      await app.pickFile(sample);
+      await app.see(/^The backup could not be restored/);
+    }
+    expect(device.shared).toEqual([]);
+    expect(device.dump()).toEqual(before);
+  });
+
+  appTest('a tap re-renders its own row and no other', async (app) => {
+    await app.firstRun();
+    const AnswerRow = require('../../src/components/card/AnswerRow').AnswerRow;
+    const rows = () => app.screen.UNSAFE_getAllByType(AnswerRow).map((row) => row.props);
+    const before = rows();
+    await app.answer('Fear', 3);
+    const rendered = rows().filter((props, index) => props !== before[index]);
+    expect(rendered.map((props) => props.line.label)).toEqual(['Fear']);
+  });
+};
