@@ -13,8 +13,10 @@ export function useOpenCard(date: Day) {
   const load = useCardStore((state) => state.load);
 
   useEffect(() => {
-    if (mayOpen && !stored) void load(date);
+    if (mayOpen && stored === undefined) void load(date);
   }, [date, load, mayOpen, stored]);
 
-  return { mayOpen, record: mayOpen ? stored : undefined, failure, retry: () => load(date) };
+  // Undefined until it is read, and null on a day with no card.
+  const card = mayOpen ? stored : undefined;
+  return { mayOpen, card, failure, retry: () => load(date) };
 }

@@ -17,6 +17,7 @@ export const colors = {
   onAccent: '#0d0d1a',
   lavender: '#A29BFE',
   amber: '#FFD93D',
+  amberShade: '#2e2a1e',
   aqua: '#4ECDC4',
   coral: '#FF6B6B',
 } as const;

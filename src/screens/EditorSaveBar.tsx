@@ -5,9 +5,15 @@ import type { EditorStore } from '../store/createEditorStore';
 interface Props<Form, Stored> {
   store: EditorStore<Form, Stored>;
   formKey: string;
+  restingWords?: string;
+  onCancel?: () => void;
 }
 
-export function EditorSaveBar<Form, Stored>({ store: useEditor, formKey }: Props<Form, Stored>) {
+export function EditorSaveBar<Form, Stored>({
+  store: useEditor,
+  formKey,
+  ...atRest
+}: Props<Form, Stored>) {
   const { save, discard, ...state } = useEditor(
     useShallow(({ open: { [formKey]: editing }, save, discard }) => ({
       isDirty: editing?.isDirty ?? false,
@@ -21,6 +27,7 @@ export function EditorSaveBar<Form, Stored>({ store: useEditor, formKey }: Props
   return (
     <SaveBar
       {...state}
+      {...atRest}
       onSave={(status) => save(formKey, status)}
       onDiscard={() => discard(formKey)}
     />

@@ -1,67 +1,55 @@
-import type { Sql } from '../data/db/connection';
 import {
   deleteCard,
   readCard,
-  readUsedSkillIds,
   writeDayCards,
   writeEntries,
 } from '../data/repositories/cardRepository';
 import { readItems } from '../data/repositories/itemRepository';
 import { mayOpenDay } from '../domain/access/accessRules';
-import { formOf, noteProblem, sameForm, savedCard } from '../domain/card/cardRules';
-import { RECENT_SKILL_DAYS } from '../domain/card/skillGroups';
-import { rangeEndingOn, shiftDay } from '../lib/days';
-
+import { formOf, formProblem, sameForm, withAnswer } from '../domain/card/cardForm';
+import { cardLines, savedCard } from '../domain/card/cardRules';
+import { shortDate } from '../lib/dayLabels';
 import { storableText } from '../lib/text';
 import { newId } from '../services/crypto/ids';
 import { currentInstant } from '../services/device/clockService';
 import type { CardForm, StoredCard } from '../types/card';
 import type { Answer, Day } from '../types/diary';
-import { createEditorStore, type EditorState, type EditorStore } from './createEditorStore';
+import type { EditorState } from '../types/editor';
+import { createEditorStore, type EditorStore } from './createEditorStore';
+import { useItemStore } from './itemStore';
 import { currentAccess } from './proStore';
 
-export interface DayRecord {
-  card: StoredCard | null;
-  /** From the days before this one, so that chips stay put while the card is answered. */
-  recentSkillIds: string[];
-}
+type CardState = EditorState<CardForm, StoredCard | null>;
 
-function readRecentSkillIds(sql: Sql, date: Day): Promise<string[]> {
-  return readUsedSkillIds(sql, rangeEndingOn(shiftDay(date, -1), RECENT_SKILL_DAYS));
-}
-
-export function hasWorkOn(state: EditorState<CardForm, DayRecord>, date: Day): boolean {
-  return state.unsavedKeys.includes(date) || state.open[date]?.isInUse === true;
+export function hasWorkOn(state: CardState, date: Day): boolean {
+  return state.unsavedKeys.includes(date) || state.open[date]?.isTouched === true;
 }
 
 /** After travel west a card, or unsaved work, may be dated tomorrow. Only an empty day is closed. */
-export function isStillToCome(
-  state: EditorState<CardForm, DayRecord>,
-  date: Day,
-  today: Day,
-): boolean {
-  return date > today && state.open[date]?.stored.card === null && !hasWorkOn(state, date);
+export function isStillToCome(state: CardState, date: Day, today: Day): boolean {
+  return date > today && state.open[date]?.stored === null && !hasWorkOn(state, date);
 }
 
 export function mayOpenCard(date: Day): boolean {
   return mayOpenDay(currentAccess(), date, hasWorkOn(useCardStore.getState(), date));
 }
 
-export const useCardStore: EditorStore<CardForm, DayRecord> = createEditorStore({
+export const useCardStore: EditorStore<CardForm, StoredCard | null> = createEditorStore({
   subject: 'card',
   mayOpen: (date) =>
     mayOpenCard(date) && !isStillToCome(useCardStore.getState(), date, currentAccess().today),
-  formOf: ({ card }: DayRecord) => formOf(card),
+  nameOf: (date) => `The card of ${shortDate(date)}`,
+  formOf,
   sameForm,
-  problemIn: ({ note }) => noteProblem(note),
+  read: readCard,
   erase: deleteCard,
 
-  async read(sql, date) {
-    const [card, recentSkillIds] = await Promise.all([
-      readCard(sql, date),
-      readRecentSkillIds(sql, date),
-    ]);
-    return { card, recentSkillIds };
+  problemIn(form, date) {
+    const { items } = useItemStore.getState();
+    const stored = useCardStore.getState().open[date]?.stored ?? null;
+    const touchedIds = Object.keys(form.answers);
+    const { today } = currentAccess();
+    return formProblem(form, cardLines({ date, today, items, stored, touchedIds }));
   },
 
   async write(sql, date, form, status) {
@@ -70,20 +58,23 @@ export const useCardStore: EditorStore<CardForm, DayRecord> = createEditorStore(
     const card = savedCard({ date, status, form, stored, items, now: currentInstant(), newId });
     await writeDayCards(sql, [card]);
     await writeEntries(sql, card.entries);
-    return {
-      card,
-      recentSkillIds: useCardStore.getState().open[date]?.stored.recentSkillIds ?? [],
-    };
+    return card;
   },
 });
 
+export function editCard(date: Day, change: (form: CardForm) => CardForm): void {
+  useCardStore.getState().edit(date, change);
+}
+
+/** Puts a finished card back in the editor. */
+export function reopenCard(date: Day): void {
+  editCard(date, (form) => form);
+}
+
 export function answerItems(date: Day, itemIds: string[], answer: Answer): void {
-  useCardStore.getState().edit(date, (form) => {
-    const changed = itemIds.map((id) => [id, answer] as const);
-    return { ...form, answers: { ...form.answers, ...Object.fromEntries(changed) } };
-  });
+  editCard(date, (form) => itemIds.reduce((next, id) => withAnswer(next, id, answer), form));
 }
 
 export function writeNote(date: Day, note: string): void {
-  useCardStore.getState().edit(date, (form) => ({ ...form, note: storableText(note) }));
+  editCard(date, (form) => ({ ...form, note: storableText(note) }));
 }

@@ -8,34 +8,10 @@ import {
   type UnsavedForms,
 } from '../data/repositories/unsavedRepository';
 import type { SaveStatus } from '../types/diary';
+import type { Editing, EditorState } from '../types/editor';
 import { attempt } from './attempt';
 import { createDiaryStore } from './diaryLifetime';
-
-export interface Editing<Form, Stored> {
-  stored: Stored;
-  /** The form as it stands with no changes. */
-  baseline: Form;
-  form: Form;
-  isDirty: boolean;
-  /** True from the first change until a save or discard, even if the change is undone by hand. */
-  isInUse: boolean;
-  savesPending: number;
-  wasSaved: boolean;
-  failure: { message: string; retry: SaveStatus | null } | null;
-}
-
-/** Keyed by date or id, so that a slow read or save can never land on another card. */
-export interface EditorState<Form, Stored> {
-  open: Record<string, Editing<Form, Stored> | undefined>;
-  loadFailures: Record<string, string | null>;
-  unsavedKeys: string[];
-  load: (key: string) => Promise<void>;
-  edit: (key: string, change: (form: Form) => Form) => void;
-  save: (key: string, status: SaveStatus) => Promise<void>;
-  discard: (key: string) => void;
-  /** Resolves to whether it was deleted. */
-  remove: (key: string) => Promise<boolean>;
-}
+import { useNoticeStore, withdrawProblem } from './noticeStore';
 
 interface EditorRules<S extends Subject, Stored> {
   subject: S;
@@ -45,7 +21,9 @@ interface EditorRules<S extends Subject, Stored> {
   erase: (sql: Sql, key: string) => Promise<void>;
   formOf: (stored: Stored, key: string) => UnsavedForms[S];
   sameForm: (a: UnsavedForms[S], b: UnsavedForms[S]) => boolean;
-  problemIn: (form: UnsavedForms[S]) => string | null;
+  problemIn: (form: UnsavedForms[S], key: string) => string | null;
+  /** How an error names the card or chain. */
+  nameOf?: (key: string, form: UnsavedForms[S]) => string;
 }
 
 function withKey(keys: string[], key: string, isPresent: boolean): string[] {
@@ -60,7 +38,7 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
   const { subject } = rules;
 
   return createDiaryStore<EditorState<Form, Stored>>((set, get, diary) => {
-    const waitingToKeep = new Set<string>();
+    const queuedKeys = new Set<string>();
 
     function put(key: string, editing: Omit<Open, 'isDirty'>) {
       const isDirty = !rules.sameForm(editing.form, editing.baseline);
@@ -75,20 +53,24 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
       if (editing) put(key, { ...editing, ...changes(editing) });
     }
 
+    function revert(key: string) {
+      update(key, ({ baseline }) => ({ form: baseline, isTouched: false, failure: null }));
+    }
+
     /** Writes the form as it is when its turn comes, so fast typing queues one write, not hundreds. */
-    async function keep(key: string) {
-      if (waitingToKeep.has(key)) return;
-      waitingToKeep.add(key);
+    async function storeUnsaved(key: string) {
+      if (queuedKeys.has(key)) return;
+      queuedKeys.add(key);
       const message = await attempt('keepUnsaved', () =>
         withDatabase(async (sql) => {
-          waitingToKeep.delete(key);
+          queuedKeys.delete(key);
           const editing = get().open[key];
           if (editing?.isDirty) await writeUnsaved(sql, subject, key, editing.form);
           else if (editing) await deleteUnsaved(sql, subject, key);
         }),
       );
       if (!message) return;
-      waitingToKeep.delete(key);
+      queuedKeys.delete(key);
       update(key, ({ failure }) => ({ failure: failure ?? { message, retry: null } }));
     }
 
@@ -99,16 +81,18 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
       });
       const baseline = rules.formOf(stored, key);
       const latest = get().open[key]?.form ?? form;
-      const isInUse = !rules.sameForm(latest, form);
-      update(key, () => ({ stored, baseline, form: isInUse ? latest : baseline, isInUse }));
+      const isTouched = !rules.sameForm(latest, form);
+      update(key, () => ({ stored, baseline, form: isTouched ? latest : baseline, isTouched }));
+      set(({ commits }) => ({ commits: commits + 1 }));
       // The save cleared the unsaved row, and with it anything entered while the save ran.
-      if (isInUse) void keep(key);
+      if (isTouched) void storeUnsaved(key);
     }
 
     return {
       open: {},
       loadFailures: {},
       unsavedKeys: diary.unsavedKeys[subject],
+      commits: 0,
 
       async load(key) {
         if (get().open[key] || !rules.mayOpen(key)) return;
@@ -125,7 +109,7 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
               stored,
               baseline,
               form: unsaved ?? baseline,
-              isInUse: !!unsaved,
+              isTouched: !!unsaved,
               ...atRest,
             });
           }),
@@ -137,19 +121,20 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
         if (!rules.mayOpen(key)) return;
         update(key, ({ form }) => ({
           form: change(form),
-          isInUse: true,
+          isTouched: true,
           wasSaved: false,
           failure: null,
         }));
-        void keep(key);
+        void storeUnsaved(key);
       },
 
       async save(key, status) {
         const form = get().open[key]?.form;
         if (!form || !rules.mayOpen(key)) return;
-        const problem = rules.problemIn(form);
+        const problem = rules.problemIn(form, key);
         if (problem) return update(key, () => ({ failure: { message: problem, retry: null } }));
 
+        withdrawProblem('delete');
         update(key, ({ savesPending }) => ({ savesPending: savesPending + 1, failure: null }));
         const message = await attempt('save', () => commit(key, form, status));
         update(key, ({ savesPending }) => ({
@@ -159,27 +144,44 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
         }));
       },
 
-      discard(key) {
-        update(key, ({ baseline }) => ({ form: baseline, isInUse: false, failure: null }));
-        void keep(key);
+      // The form stays until its row is gone, or a restart would bring back what looked discarded.
+      async discard(key) {
+        const message = await attempt('discard', () =>
+          withDatabase(async (sql) => {
+            await deleteUnsaved(sql, subject, key);
+            revert(key);
+          }),
+        );
+        if (message) update(key, () => ({ failure: { message, retry: null } }));
+      },
+
+      leave(key) {
+        const editing = get().open[key];
+        if (editing?.isTouched && !editing.isDirty) revert(key);
       },
 
       async remove(key) {
+        const form = get().open[key]?.form;
         if (!rules.mayOpen(key)) return false;
+        const { show } = useNoticeStore.getState();
         const message = await attempt('delete', () =>
           inTransaction(async (sql) => {
             await deleteUnsaved(sql, subject, key);
             await rules.erase(sql, key);
           }),
         );
-        if (message) update(key, () => ({ failure: { message, retry: null } }));
-        else {
-          set(({ open, unsavedKeys }) => ({
-            open: { ...open, [key]: undefined },
-            unsavedKeys: withKey(unsavedKeys, key, false),
-          }));
+        if (message) {
+          const name = (form && rules.nameOf?.(key, form)) ?? `The ${subject}`;
+          update(key, () => ({ wasSaved: false }));
+          show({ tone: 'problem', code: 'delete', text: `${name}: ${message}` });
+          return false;
         }
-        return message === null;
+        set(({ open, unsavedKeys, commits }) => ({
+          open: { ...open, [key]: undefined },
+          unsavedKeys: withKey(unsavedKeys, key, false),
+          commits: commits + 1,
+        }));
+        return true;
       },
     };
   });

@@ -1,13 +1,26 @@
-import type { Answer, Day, DayCard, Entry, ItemKind, SaveStatus, SkillModule } from './diary';
+import type {
+  Answer,
+  Day,
+  DayCard,
+  DayStatus,
+  Entry,
+  ItemKind,
+  SaveStatus,
+  SkillModule,
+} from './diary';
 
 export interface StoredCard extends DayCard {
   entries: Entry[];
 }
 
-/** What the editor holds. It is also the stored shape of unsaved work: changing it needs a migration. */
+/** What the editor holds. It is also the stored shape of unsaved work, so a new field is optional. */
 export interface CardForm {
   answers: Record<string, Answer>;
   note: string;
+  /** Text in a number's field that is no valid number, by item. It blocks the save. */
+  mistyped?: Record<string, string>;
+  /** Answered by "Rest are 0" and not since by hand. Undo takes back only these. */
+  filledIds?: string[];
 }
 
 /** One item as a day's card presents it. */
@@ -15,15 +28,32 @@ export interface CardLine {
   itemId: string;
   kind: ItemKind;
   skillModule: SkillModule | null;
+  isCustom: boolean;
   label: string;
   /** The item's present label, when the card recorded another. */
   renamedTo: string | null;
-  /** Offered on a past card that was saved without it. */
+  /** The day it replaced another item, when that came after the card's day. */
+  beganOn: Day | null;
+  /** Offered, but stored only if it is answered by hand. */
   isAddedSince: boolean;
+}
+
+/** A day of the week strip. Before the first card no day is missing, so it has no status. */
+export interface WeekDay {
+  date: Day;
+  status: DayStatus | null;
 }
 
 export interface CardSummary {
   date: Day;
   status: SaveStatus;
   noteStart: string;
+}
+
+export interface RecentDays {
+  /** The day of the diary's earliest card. */
+  firstDay: Day | null;
+  statuses: Partial<Record<Day, SaveStatus>>;
+  /** Most used first. */
+  skillIds: string[];
 }

@@ -1,80 +1,104 @@
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isAnswered, UNANSWERED, withActed } from '../../domain/card/answerRules';
 import {
-  isAnswered,
-  medicationAnswer,
-  ratingAnswer,
-  skillAnswer,
-  UNANSWERED,
-} from '../../domain/card/answerRules';
-import { MED_WORDS, RATING_SCALE } from '../../domain/card/answerWording';
-import { kindColors } from '../../lib/theme';
+  AMOUNT_RULE,
+  COUNT_RULE,
+  NUMBER_RULES,
+  numberProblem,
+  type NumberRule,
+} from '../../domain/card/typedNumbers';
+import { kindColors, space } from '../../lib/theme';
 import type { CardLine } from '../../types/card';
-import { MED_STATUSES, type Answer } from '../../types/diary';
-import { RadioGroup } from '../ui/RadioGroup';
-import { LineHeader } from './LineHeader';
-import { ScaleRadios } from './ScaleRadios';
-import { TargetAnswer } from './TargetAnswer';
-import { Usefulness } from './Usefulness';
+import type { Answer } from '../../types/diary';
+import { Message } from '../ui/Message';
+import { CountStepper } from './CountStepper';
+import { LineName } from './LineName';
+import { NumberField } from './NumberField';
+import { Scale } from './Scale';
+import { ACTED_CELLS, MEDICATION_CELLS, RATING_CELLS, USEFULNESS_CELLS } from './scaleCells';
 
-export interface AnswerProps {
+interface Props {
   line: CardLine;
   answer: Answer;
+  mistyped: string | undefined;
   onAnswer: (answer: Answer) => void;
+  onType: (rule: NumberRule, text: string) => void;
 }
 
-function controlsFor({ line: { kind, label }, answer, onAnswer }: AnswerProps) {
-  const color = kindColors[kind];
+function controlsFor({
+  line: { kind, label },
+  answer,
+  mistyped,
+  onAnswer,
+  onType,
+}: Props): ReactElement {
+  const scale = { name: label, answer, color: kindColors[kind], onChoose: onAnswer };
   switch (kind) {
     case 'emotion':
     case 'urge':
-      return (
-        <ScaleRadios
-          name={label}
-          scale={RATING_SCALE}
-          value={answer.value}
-          color={color}
-          onSelect={(value) => onAnswer(ratingAnswer(value))}
-        />
-      );
+      return <Scale {...scale} cells={RATING_CELLS} style={styles.wide} />;
     case 'target':
-      return <TargetAnswer label={label} answer={answer} onAnswer={onAnswer} />;
+      return (
+        <>
+          <Scale
+            {...scale}
+            cells={ACTED_CELLS}
+            answer={{ ...answer, count: null }}
+            style={styles.narrow}
+            onChoose={({ acted }) => onAnswer(withActed(answer, acted === true))}
+          />
+          {answer.acted && (
+            <CountStepper
+              label={label}
+              count={answer.count}
+              mistyped={mistyped}
+              style={styles.narrow}
+              onType={(text) => onType(COUNT_RULE, text)}
+            />
+          )}
+        </>
+      );
     case 'skill':
+      return <Scale {...scale} cells={USEFULNESS_CELLS} style={styles.whole} />;
+    case 'amount':
       return (
-        <Usefulness
+        <NumberField
+          rule={AMOUNT_RULE}
           label={label}
-          value={answer.value}
-          onChange={(value) => onAnswer(skillAnswer(value))}
+          number={answer.amount}
+          mistyped={mistyped}
+          style={styles.narrow}
+          onType={(text) => onType(AMOUNT_RULE, text)}
         />
       );
-    case 'medication': {
-      const options = MED_STATUSES.map((value) => ({
-        value,
-        title: MED_WORDS[value],
-        spokenName: `${label}, ${MED_WORDS[value]}`,
-      }));
-      return (
-        <RadioGroup
-          name={label}
-          options={options}
-          selected={answer.medStatus}
-          shape="cell"
-          color={color}
-          onSelect={(status) => onAnswer(medicationAnswer(status))}
-        />
-      );
-    }
+    case 'medication':
+      return <Scale {...scale} cells={MEDICATION_CELLS} style={styles.narrow} />;
   }
 }
 
-/** A skill has a row only while it is checked. */
-export function AnswerRow(props: AnswerProps) {
-  const { line, answer, onAnswer } = props;
-  const hasAnswer = isAnswered(answer);
-  if (line.kind === 'skill' && !hasAnswer) return null;
+/** One item of the editor: its name, Clear, and its scale. */
+export function AnswerRow(props: Props) {
+  const { line, answer, mistyped, onAnswer } = props;
+  const brokenRule = mistyped === undefined ? null : NUMBER_RULES[line.kind];
+  const isClearable = isAnswered(answer) || brokenRule !== null;
   return (
-    <View>
-      <LineHeader line={line} onClear={hasAnswer ? () => onAnswer(UNANSWERED) : null} />
+    <View style={styles.row}>
+      <LineName line={line} onClear={isClearable ? () => onAnswer(UNANSWERED) : null} />
       {controlsFor(props)}
+      {brokenRule && (
+        <View style={styles.problem}>
+          <Message text={numberProblem(brokenRule, line.label)} />
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  wide: { flexGrow: 1, flexBasis: '69%', minWidth: 210 },
+  narrow: { flexGrow: 1, flexBasis: '56%', minWidth: 184 },
+  whole: { width: '100%' },
+  problem: { width: '100%', paddingVertical: space.sm },
+});

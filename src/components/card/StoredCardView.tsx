@@ -1,37 +1,45 @@
 import { StyleSheet, View } from 'react-native';
-import { isAnswered } from '../../domain/card/answerRules';
+import { isAnswered, isOrdinary } from '../../domain/card/answerRules';
 import { wordAnswer } from '../../domain/card/answerWording';
-import { isShownEntry } from '../../domain/card/cardRules';
+import { wordLeftBlank } from '../../domain/card/cardWording';
+import { shownEntries } from '../../domain/card/cardRules';
 import { KIND_WORDS } from '../../domain/items/itemWording';
 import { kindColors, space } from '../../lib/theme';
 import type { StoredCard } from '../../types/card';
-import { ITEM_KINDS, type Entry, type Item } from '../../types/diary';
+import { ITEM_KINDS, type Entry, type Item, type ItemKind } from '../../types/diary';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Heading } from '../ui/Heading';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
-import { Section } from '../ui/Section';
+import { Paragraphs } from '../ui/Paragraphs';
+import { MARKS } from '../ui/StatusBadge';
 
 interface Props {
   card: StoredCard;
+  isToday: boolean;
   /** For the order only: every label shown is the stored one. */
   items: Item[];
+  onStartChain: (targetItemId: string) => void;
 }
 
-function entryRow(entry: Entry) {
-  const words = wordAnswer(entry.kindSnapshot, entry);
-  const hasAnswer = isAnswered(entry);
+function EntryRow({ entry }: { entry: Entry }) {
+  const { labelSnapshot: label, kindSnapshot: kind } = entry;
+  const words = wordAnswer(kind, entry);
+  const standsOut = isAnswered(entry) && !isOrdinary(kind, entry);
   return (
     <View
-      key={entry.id}
       accessible
       role="listitem"
-      aria-label={`${entry.labelSnapshot}: ${words}`}
-      style={layout.spread}
+      aria-label={`${label}: ${words}`}
+      style={[layout.spread, styles.row]}
     >
-      <AppText variant="row">{entry.labelSnapshot}</AppText>
+      <AppText>{label}</AppText>
       <AppText
-        variant={hasAnswer ? 'row' : 'body'}
-        color={hasAnswer ? kindColors[entry.kindSnapshot] : 'faint'}
+        variant={standsOut ? 'row' : 'body'}
+        color={standsOut ? 'text' : 'faint'}
+        style={styles.answer}
       >
         {words}
       </AppText>
@@ -39,37 +47,72 @@ function entryRow(entry: Entry) {
   );
 }
 
-export function StoredCardView({ card, items }: Props) {
-  const entries = items.flatMap((item) =>
-    card.entries.filter((entry) => entry.itemId === item.id && isShownEntry(entry)),
-  );
+/** The read-only card, the same on Today and in History. */
+export function StoredCardView({ card, isToday, items, onStartChain }: Props) {
+  const entries = shownEntries(card, items);
+  const leftBlank = wordLeftBlank(entries);
+  const mark = MARKS[card.status];
+  const state = card.status === 'complete' ? 'complete' : 'a draft';
+
+  function section(kind: ItemKind) {
+    const rows = entries.filter((entry) => entry.kindSnapshot === kind);
+    if (rows.length === 0) return null;
+    const actedOn = kind === 'target' ? rows.filter((entry) => entry.acted) : [];
+    return (
+      <View key={kind} style={layout.tight}>
+        <Heading color={kindColors[kind]}>{KIND_WORDS[kind].title}</Heading>
+        <View role="list">
+          {rows.map((entry) => (
+            <EntryRow key={entry.itemId} entry={entry} />
+          ))}
+        </View>
+        {actedOn.length > 0 && (
+          <View>
+            {actedOn.map(({ itemId, labelSnapshot }) => (
+              <Button
+                key={itemId}
+                look="link"
+                icon="link"
+                title={actedOn.length > 1 ? `Start a chain: ${labelSnapshot}` : 'Start a chain'}
+                spokenName={`Start a chain: ${labelSnapshot}`}
+                onPress={() => onStartChain(itemId)}
+                style={layout.start}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    );
+  }
+
   return (
     <>
-      {ITEM_KINDS.map((kind) => {
-        const rows = entries.filter((entry) => entry.kindSnapshot === kind).map(entryRow);
-        return (
-          rows.length > 0 && (
-            <Section key={kind} title={KIND_WORDS[kind].title} color={kindColors[kind]}>
-              <Panel>
-                <View role="list" style={styles.list}>
-                  {rows}
-                </View>
-              </Panel>
-            </Section>
-          )
-        );
-      })}
-      {card.note !== '' && (
-        <Section title="Notes">
-          <Panel>
-            <AppText selectable>{card.note}</AppText>
-          </Panel>
-        </Section>
+      <Panel style={layout.tight}>
+        <View style={layout.row}>
+          <Icon name={mark.icon} color={mark.color} size={18} />
+          <AppText variant="row" color={mark.color}>
+            {`${isToday ? 'Today’s' : 'This'} card is ${state}`}
+          </AppText>
+        </View>
+        {leftBlank && <AppText color="secondary">{leftBlank}</AppText>}
+      </Panel>
+      {(entries.length > 0 || card.note !== '') && (
+        <Panel style={styles.sections}>
+          {ITEM_KINDS.map(section)}
+          {card.note !== '' && (
+            <View style={layout.tight}>
+              <Heading>Notes</Heading>
+              <Paragraphs text={card.note} />
+            </View>
+          )}
+        </Panel>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.md },
+  sections: { gap: space.lg },
+  row: { paddingVertical: 3 },
+  answer: { marginLeft: 'auto' },
 });

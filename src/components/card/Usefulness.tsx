@@ -1,40 +1,53 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { skillAnswer } from '../../domain/card/answerRules';
 import { USEFULNESS_SCALE, wordScale } from '../../domain/card/answerWording';
-import { kindColors } from '../../lib/theme';
+import { kindColors, space, TOUCH_SIZE } from '../../lib/theme';
+import type { Answer } from '../../types/diary';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
-import { ScaleRadios } from './ScaleRadios';
+import { Scale } from './Scale';
+import { USEFULNESS_CELLS } from './scaleCells';
 
 interface Props {
   label: string;
-  value: number | null;
-  onChange: (value: number | null) => void;
+  answer: Answer;
+  onAnswer: (answer: Answer) => void;
 }
 
-export function Usefulness({ label, value, onChange }: Props) {
+export function Usefulness({ label, answer, onAnswer }: Props) {
   return (
-    <View style={layout.tight}>
-      <AppText variant="small" color="faint">
-        Optional: {wordScale(USEFULNESS_SCALE)} to you
-      </AppText>
-      <ScaleRadios
+    <View style={styles.usefulness}>
+      <View style={styles.question}>
+        <View style={layout.fill}>
+          <AppText variant="item">How useful was {label} to you?</AppText>
+          <AppText variant="caption" color="secondary">
+            Optional: {wordScale(USEFULNESS_SCALE)}
+          </AppText>
+        </View>
+        <View style={styles.clear}>
+          {answer.value !== null && (
+            <IconButton
+              icon="x"
+              spokenName={`Remove rating of ${label}`}
+              onPress={() => onAnswer(skillAnswer(null))}
+            />
+          )}
+        </View>
+      </View>
+      <Scale
         name={label}
-        scale={USEFULNESS_SCALE}
-        value={value}
+        cells={USEFULNESS_CELLS}
+        answer={answer}
         color={kindColors.skill}
-        onSelect={onChange}
+        onChoose={onAnswer}
       />
-      {value !== null && (
-        <Button
-          look="link"
-          color="secondary"
-          title="Remove rating"
-          spokenName={`Remove rating of ${label}`}
-          onPress={() => onChange(null)}
-          style={layout.start}
-        />
-      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  usefulness: { gap: space.xs, paddingVertical: space.xs },
+  question: { flexDirection: 'row', alignItems: 'center' },
+  clear: { width: TOUCH_SIZE, height: TOUCH_SIZE },
+});

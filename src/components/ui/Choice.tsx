@@ -6,7 +6,7 @@ import { choiceKeyProps } from './keyboardAccess';
 import { SelectionFill } from './SelectionFill';
 import { Tap } from './Tap';
 
-export type ChoiceShape = 'cell' | 'quarterCell' | 'chip';
+export type ChoiceShape = 'chip';
 
 interface Props {
   role: 'radio' | 'checkbox';
@@ -35,7 +35,6 @@ export function Choice({
   isTabStop = true,
   onPress,
 }: Props) {
-  const corners = shape === 'chip' ? styles.chipCorners : styles.cellCorners;
   return (
     <Tap
       role={role}
@@ -43,18 +42,12 @@ export function Choice({
       aria-checked={isChecked}
       accessibilityHint={hint}
       onPress={onPress}
-      style={[styles.base, styles[shape], corners]}
+      style={[styles.base, styles[shape]]}
       {...choiceKeyProps(isTabStop)}
     >
-      {isChecked && (
-        <SelectionFill style={[styles.fill, corners, { backgroundColor: colors[color] }]} />
-      )}
+      {isChecked && <SelectionFill style={[styles.fill, { backgroundColor: colors[color] }]} />}
       {icon && <Icon name={icon} color={isChecked ? 'onAccent' : 'secondary'} size={14} />}
-      <AppText
-        variant="row"
-        color={isChecked ? 'onAccent' : 'text'}
-        style={[styles.title, shape === 'chip' && styles.chipTitle]}
-      >
+      <AppText variant="row" color={isChecked ? 'onAccent' : 'text'} style={styles.title}>
         {title}
       </AppText>
     </Tap>
@@ -69,17 +62,20 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  cell: { flexGrow: 1, flexBasis: 0 },
-  quarterCell: { flexGrow: 1, flexBasis: '20%' },
   chip: {
+    borderRadius: radius.chip,
     minWidth: TOUCH_SIZE,
     maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
-  cellCorners: { borderRadius: radius.input },
-  chipCorners: { borderRadius: radius.chip },
-  fill: { position: 'absolute', top: -1, right: -1, bottom: -1, left: -1 },
-  title: { textAlign: 'center', maxWidth: '100%' },
-  chipTitle: { fontSize: 14, fontWeight: '500' },
+  fill: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    bottom: -1,
+    left: -1,
+    borderRadius: radius.chip,
+  },
+  title: { textAlign: 'center', maxWidth: '100%', fontSize: 14, fontWeight: '500' },
 });

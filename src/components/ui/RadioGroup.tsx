@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { space, type ColorName } from '../../lib/theme';
+import { View } from 'react-native';
+import { type ColorName } from '../../lib/theme';
 import { Choice, type ChoiceShape } from './Choice';
 import type { IconName } from './Icon';
+import { layout } from './layout';
 
 export interface RadioOption<Value> {
   value: Value;
@@ -30,12 +31,7 @@ export function RadioGroup<Value>({
 }: Props<Value>) {
   const selectedIndex = options.findIndex((option) => option.value === selected);
   return (
-    <View
-      role="radiogroup"
-      aria-label={name}
-      collapsable={false}
-      style={[styles.group, shape === 'chip' && styles.chips]}
-    >
+    <View role="radiogroup" aria-label={name} collapsable={false} style={layout.wrap}>
       {options.map(({ value, ...words }, index) => (
         <Choice
           key={String(value)}
@@ -51,8 +47,3 @@ export function RadioGroup<Value>({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chips: { gap: space.sm },
-});

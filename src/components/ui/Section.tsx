@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space, type ColorName } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Heading } from './Heading';
@@ -9,14 +9,12 @@ interface Props {
   title: string;
   hint?: string;
   color?: ColorName;
-  /** Lets a browser skip the section while it is out of view. Scrolling is then less even. */
-  isSkippable?: boolean;
   children: ReactNode;
 }
 
-export function Section({ title, hint, color, isSkippable, children }: Props) {
+export function Section({ title, hint, color, children }: Props) {
   return (
-    <View role="group" aria-label={title} style={[styles.section, isSkippable && styles.skippable]}>
+    <View role="group" aria-label={title} collapsable={false} style={styles.section}>
       <View style={layout.tight}>
         <Heading color={color}>{title}</Heading>
         {hint && (
@@ -32,8 +30,4 @@ export function Section({ title, hint, color, isSkippable, children }: Props) {
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },
-  skippable: Platform.select<object>({
-    web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 600px' },
-    default: {},
-  }),
 });

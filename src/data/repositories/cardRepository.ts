@@ -1,4 +1,4 @@
-import type { CardSummary, StoredCard } from '../../types/card';
+import type { CardSummary, RecentDays, StoredCard } from '../../types/card';
 import type { Day, DayCard, DayRange, Entry } from '../../types/diary';
 import type { Sql } from '../db/connection';
 import { insertRows, selectRows, type Table } from '../db/tables';
@@ -58,6 +58,14 @@ export async function readLoggedSpan(sql: Sql): Promise<DayRange | null> {
     `SELECT (SELECT min(date) FROM day_cards) AS start, (SELECT max(date) FROM day_cards) AS end
      WHERE start IS NOT NULL`,
   );
+}
+
+export async function readStatuses(sql: Sql, range: DayRange): Promise<RecentDays['statuses']> {
+  const rows = await sql.getAllAsync<Pick<DayCard, 'date' | 'status'>>(
+    `SELECT date, status FROM day_cards ${IN_RANGE}`,
+    [range.start, range.end],
+  );
+  return Object.fromEntries(rows.map(({ date, status }) => [date, status]));
 }
 
 /** Most used first. */

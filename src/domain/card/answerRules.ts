@@ -1,10 +1,4 @@
-import {
-  AMOUNT_DECIMALS,
-  AMOUNT_MAX,
-  COUNT_MAX,
-  RATING_MAX,
-  USEFULNESS_MAX,
-} from '../../lib/limits';
+import { AMOUNT_DECIMALS, AMOUNT_MAX, RATING_MAX, USEFULNESS_MAX } from '../../lib/limits';
 import type { Answer, ItemKind, MedStatus } from '../../types/diary';
 
 export const UNANSWERED: Answer = {
@@ -63,23 +57,6 @@ export function countAnswer(count: number | null): Answer {
 /** The answer as it is stored: a count that was left at 0 means No. */
 export function settledAnswer(answer: Answer): Answer {
   return answer.count === 0 ? withActed(answer, false) : answer;
-}
-
-export function withCount({ acted }: Answer, count: number | null): Answer {
-  return { ...UNANSWERED, acted: count === null ? acted : count > 0, count };
-}
-
-/** Text that is no valid count gives no count, so "100" can never be stored as 10. */
-export function readCount(text: string): { count: number | null; problem: string | null } {
-  const digits = text.normalize('NFKC').trim();
-  if (digits === '') return { count: null, problem: null };
-  if (/^\d+$/.test(digits) && Number(digits) <= COUNT_MAX) {
-    return { count: Number(digits), problem: null };
-  }
-  return {
-    count: null,
-    problem: `Use a whole number from 0 to ${COUNT_MAX}. Until then, no count is kept.`,
-  };
 }
 
 /** What "Rest are 0" and "Rest are No" fill in. Null for kinds that are answered one by one. */

@@ -1,71 +1,68 @@
-import { NOTE_MAX } from '../../lib/limits';
-import { lengthProblem } from '../../lib/text';
 import type { CardForm, CardLine, StoredCard } from '../../types/card';
-import type { Answer, Day, Entry, Instant, Item, SaveStatus } from '../../types/diary';
-import { answerOf, isAnswered, sameAnswer, UNANSWERED } from './answerRules';
-
-function answerIn(form: CardForm, itemId: string): Answer {
-  return form.answers[itemId] ?? UNANSWERED;
-}
-
-export function formOf(stored: StoredCard | null): CardForm {
-  const entries = stored?.entries ?? [];
-  return {
-    answers: Object.fromEntries(entries.map((entry) => [entry.itemId, answerOf(entry)])),
-    note: stored?.note ?? '',
-  };
-}
-
-export function sameForm(a: CardForm, b: CardForm): boolean {
-  const itemIds = [...Object.keys(a.answers), ...Object.keys(b.answers)];
-  return a.note === b.note && itemIds.every((id) => sameAnswer(answerIn(a, id), answerIn(b, id)));
-}
-
-export function noteProblem(note: string): string | null {
-  return lengthProblem('The note', note, NOTE_MAX);
-}
+import type { Day, Entry, Instant, Item, SaveStatus } from '../../types/diary';
+import { isAnswered, settledAnswer } from './answerRules';
+import { answerIn } from './cardForm';
 
 function entriesByItem(stored: StoredCard | null): Map<string, Entry> {
   return new Map(stored?.entries.map((entry) => [entry.itemId, entry]));
 }
 
+function wasNotYetArchived(item: Item, date: Day): boolean {
+  return !item.archived || (item.archivedOn !== null && date < item.archivedOn);
+}
+
+/** The day that `item` took another's place, when that came after `date`. */
+function laterStart(item: Item, items: Item[], date: Day): Day | null {
+  if (item.replacesItemId === null) return null;
+  const start = items.find((other) => other.id === item.replacesItemId)?.archivedOn;
+  return start && date < start ? start : null;
+}
+
+interface Sheet {
+  date: Day;
+  today: Day;
+  items: Item[];
+  stored: StoredCard | null;
+  /** Keeps an item that was answered and then archived before the save. */
+  touchedIds: string[];
+}
+
 /**
  * The editor's lines: what the card stored, under its stored labels, and every active item.
- * `touchedIds` keeps an item that was answered and then archived before the save.
+ * A card not yet stored also asks the items that were archived after its day.
  */
-export function cardLines(
-  items: Item[],
-  stored: StoredCard | null,
-  touchedIds: string[],
-  today: Day,
-): CardLine[] {
+export function cardLines({ date, today, items, stored, touchedIds }: Sheet): CardLine[] {
   const entries = entriesByItem(stored);
-  const isPastCard = stored !== null && stored.date < today;
+  const isPastCard = stored !== null && date < today;
+  const isOffered = (item: Item) => (stored ? !item.archived : wasNotYetArchived(item, date));
   return items
-    .filter((item) => !item.archived || entries.has(item.id) || touchedIds.includes(item.id))
+    .filter((item) => isOffered(item) || entries.has(item.id) || touchedIds.includes(item.id))
     .map((item) => {
-      const label = entries.get(item.id)?.labelSnapshot ?? item.label;
+      const entry = entries.get(item.id);
+      const label = entry?.labelSnapshot ?? item.label;
+      const beganOn = laterStart(item, items, date);
       return {
         itemId: item.id,
         kind: item.kind,
         skillModule: item.skillModule,
+        isCustom: item.isCustom,
         label,
         renamedTo: label === item.label ? null : item.label,
-        isAddedSince: isPastCard && item.kind !== 'skill' && !entries.has(item.id),
+        beganOn,
+        isAddedSince: !entry && item.kind !== 'skill' && (isPastCard || beganOn !== null),
       };
     });
-}
-
-/** The lines that "Rest are 0" fills. Items added since a past card are answered one by one. */
-export function quietFillIds(lines: CardLine[], form: CardForm): string[] {
-  return lines
-    .filter((line) => !line.isAddedSince && !isAnswered(answerIn(form, line.itemId)))
-    .map((line) => line.itemId);
 }
 
 /** An unchecked skill is simply not on the card; any other entry shows, answered or not. */
 export function isShownEntry(entry: Entry): boolean {
   return entry.kindSnapshot !== 'skill' || isAnswered(entry);
+}
+
+/** The read-only card's rows, in the order of the items. */
+export function shownEntries(card: StoredCard, items: Item[]): Entry[] {
+  const entries = entriesByItem(card);
+  return items.flatMap((item) => entries.get(item.id) ?? []).filter(isShownEntry);
 }
 
 interface Save {
@@ -81,12 +78,13 @@ interface Save {
 /** The card as a save leaves it. An entry takes its label once, when it is first stored. */
 export function savedCard({ date, status, form, stored, items, now, newId }: Save): StoredCard {
   const storedEntries = entriesByItem(stored);
+  const isAsked = (item: Item) =>
+    item.kind !== 'skill' && wasNotYetArchived(item, date) && !laterStart(item, items, date);
   const entries = items.flatMap((item): Entry[] => {
-    const answer = answerIn(form, item.id);
+    const answer = settledAnswer(answerIn(form, item.id));
     const existing = storedEntries.get(item.id);
     if (existing) return [{ ...existing, ...answer }];
-    const isOnFirstSave = stored === null && !item.archived && item.kind !== 'skill';
-    if (!isOnFirstSave && !isAnswered(answer)) return [];
+    if (!isAnswered(answer) && !(stored === null && isAsked(item))) return [];
     const snapshot = { labelSnapshot: item.label, kindSnapshot: item.kind };
     return [{ id: newId(), date, itemId: item.id, ...snapshot, ...answer }];
   });

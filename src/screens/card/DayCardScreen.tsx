@@ -1,79 +1,119 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { BehindPro } from '../../components/card/BehindPro';
-import { DateStepper } from '../../components/card/DateStepper';
-import { CrisisButton } from '../../components/crisis/CrisisButton';
+import { CardColumn } from '../../components/card/CardColumn';
+import { CardHeader } from '../../components/card/CardHeader';
 import { AppText } from '../../components/ui/AppText';
-import { BackButton } from '../../components/ui/BackButton';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { Message } from '../../components/ui/Message';
 import { Page } from '../../components/ui/Page';
 import { Pending } from '../../components/ui/Pending';
-import { StatusBadge } from '../../components/ui/StatusBadge';
 import { earliestOpenDay } from '../../domain/access/accessRules';
-import { STATUS_WORDS } from '../../domain/card/answerWording';
+import { RESTING_WORDS } from '../../domain/card/cardWording';
 import { useAccess } from '../../hooks/useAccess';
 import { useOpenCard } from '../../hooks/useOpenCard';
-import { monthAndDay } from '../../lib/dayLabels';
-import { isStillToCome, useCardStore } from '../../store/cardStore';
+import { isStillToCome, reopenCard, useCardStore } from '../../store/cardStore';
 import { useCrisisStore } from '../../store/crisisStore';
 import { useProStore } from '../../store/proStore';
+import { useRecentDaysStore } from '../../store/recentDaysStore';
 import type { Day } from '../../types/diary';
 import { EditorSaveBar } from '../EditorSaveBar';
 import { CardBody } from './CardBody';
+import { ReadOnlyCard } from './ReadOnlyCard';
 
 interface Props {
   date: Day;
   onChangeDate: (date: Day) => void;
   onBack?: () => void;
-  /** Shown under the date. */
+  /** Shows a draft read-only too, until Edit is pressed. */
+  opensReadOnly?: boolean;
+  /** Stands beside Edit. */
+  deleteButton?: ReactNode;
+  /** Follows the read-only card. */
+  ending?: ReactNode;
+  /** Shown above the card. */
   children?: ReactNode;
 }
 
-/** The one card editor, for the Today tab and for Edit. */
-export function DayCardScreen({ date, onChangeDate, onBack, children }: Props) {
+/** The one screen for a day's card: the editor, or the read-only card once it is finished. */
+export function DayCardScreen(props: Props) {
+  const { date, onChangeDate, onBack, opensReadOnly, deleteButton, ending, children } = props;
   const access = useAccess();
-  const { mayOpen, record, failure, retry } = useOpenCard(date);
-  const wasJustSaved = useCardStore((state) => !mayOpen && state.open[date]?.wasSaved);
+  const { mayOpen, card, failure, retry } = useOpenCard(date);
+  const [editedDate, setEditedDate] = useState<Day | null>(null);
+  const isFinished = useCardStore(
+    ({ open }) => card?.status === 'complete' && !open[date]?.isTouched,
+  );
+  const isReadOnly =
+    Boolean(card) && (isFinished || (opensReadOnly === true && editedDate !== date));
+  const wasJustSaved = useCardStore(({ open }) => (isReadOnly || !mayOpen) && open[date]?.wasSaved);
   const isToCome = useCardStore((state) => isStillToCome(state, date, access.today));
+  const commits = useCardStore((state) => state.commits);
+  const leave = useCardStore((state) => state.leave);
+  const refreshRecentDays = useRecentDaysStore((state) => state.refresh);
   const showCrisisHelp = useCrisisStore((state) => state.show);
   const offerPro = useProStore((state) => state.offer);
-  const status = record?.card?.status;
 
-  const top = (
-    <>
-      {onBack && <BackButton onPress={onBack} />}
-      {record ? (
-        <StatusBadge
-          mark={status ?? 'missing'}
-          word={`${monthAndDay(date)}: ${status ? STATUS_WORDS[status] : 'No card yet'}`}
-        />
-      ) : (
-        <View />
-      )}
-      <CrisisButton onPress={showCrisisHelp} />
-    </>
-  );
+  useEffect(() => void refreshRecentDays(), [access.today, commits, refreshRecentDays]);
+  useEffect(() => () => leave(date), [date, leave]);
+  // A day with no card opens in the editor, and saving its draft must not close that.
+  if (opensReadOnly && card === null && editedDate !== date) setEditedDate(date);
 
-  return (
-    <Page
-      top={top}
-      bottom={record && !isToCome && <EditorSaveBar store={useCardStore} formKey={date} />}
-    >
-      <DateStepper
-        date={date}
-        today={access.today}
-        earliest={earliestOpenDay(access)}
-        onChange={onChangeDate}
+  function edit() {
+    setEditedDate(date);
+    reopenCard(date);
+  }
+
+  function body() {
+    if (!mayOpen)
+      return <BehindPro wasJustSaved={wasJustSaved} onUnlock={() => offerPro('history')} />;
+    if (isToCome) return <AppText color="secondary">This day has not come yet.</AppText>;
+    if (card === undefined) return <Pending failure={failure} onRetry={retry} />;
+    if (card && isReadOnly) return <ReadOnlyCard card={card} />;
+    return <CardBody key={date} date={date} stored={card} />;
+  }
+
+  function bottom() {
+    if (card === undefined || isToCome) return null;
+    if (isReadOnly) {
+      return (
+        <>
+          <Message tone="done" text={wasJustSaved ? 'Saved' : null} />
+          <ButtonRow>
+            {deleteButton}
+            <Button icon="edit-2" title="Edit" onPress={edit} />
+          </ButtonRow>
+        </>
+      );
+    }
+    return (
+      <EditorSaveBar
+        store={useCardStore}
+        formKey={date}
+        restingWords={RESTING_WORDS[card?.status ?? 'missing']}
+        onCancel={card?.status === 'complete' ? () => leave(date) : undefined}
       />
-      {children}
-      {!mayOpen && <BehindPro wasJustSaved={wasJustSaved} onUnlock={() => offerPro('history')} />}
-      {isToCome && <AppText color="secondary">This day has not come yet.</AppText>}
-      {mayOpen &&
-        !isToCome &&
-        (record ? (
-          <CardBody key={date} date={date} record={record} />
-        ) : (
-          <Pending failure={failure} onRetry={retry} />
-        ))}
+    );
+  }
+
+  const header = (
+    <CardHeader
+      date={date}
+      today={access.today}
+      earliest={earliestOpenDay(access)}
+      onChangeDate={onChangeDate}
+      onBack={onBack}
+      onCrisisHelp={showCrisisHelp}
+    />
+  );
+  // Keyed, so that a finished card starts at its top and not where the editor was scrolled to.
+  return (
+    <Page key={String(isReadOnly)} top={header} bottom={bottom()}>
+      <CardColumn>
+        {children}
+        {body()}
+        {isReadOnly && ending}
+      </CardColumn>
     </Page>
   );
 }

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type ColorName } from '../../lib/theme';
+import { AppText } from '../ui/AppText';
+import { Heading } from '../ui/Heading';
+import { panelStyles } from '../ui/Panel';
+
+interface Props {
+  title: string;
+  prompt?: string;
+  color?: ColorName;
+  /** Stands at the end of the header. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+/** One section of the editor. */
+export function CardPanel({ title, prompt, color, action, children }: Props) {
+  return (
+    <View style={[panelStyles.surface, styles.panel, !children && styles.headerOnly]}>
+      <View style={styles.header}>
+        <View style={styles.words}>
+          <Heading color={color}>{title}</Heading>
+          {prompt && (
+            <AppText variant="caption" color="secondary">
+              {prompt}
+            </AppText>
+          )}
+        </View>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: space.sm, gap: space.xs },
+  headerOnly: { paddingBottom: 2 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  words: { flexGrow: 1, flexBasis: 190, paddingVertical: 6, gap: 2 },
+});

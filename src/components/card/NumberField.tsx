@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-native';
+import { readNumber, type NumberRule } from '../../domain/card/typedNumbers';
+import { SHORT_ENTRY_MAX } from '../../lib/limits';
+import { colors, radius, TOUCH_SIZE, typeScale } from '../../lib/theme';
+
+interface Props {
+  rule: NumberRule;
+  label: string;
+  number: number | null;
+  mistyped: string | undefined;
+  style: StyleProp<TextStyle>;
+  onType: (text: string) => void;
+}
+
+export function NumberField({ rule, label, number, mistyped, style, onType }: Props) {
+  const [typed, setTyped] = useState('');
+  // "7," stays as typed for as long as it still reads as the answer.
+  const text = mistyped ?? (readNumber(rule, typed) === number ? typed : String(number ?? ''));
+  return (
+    <TextInput
+      aria-label={rule.fieldName(label)}
+      inputMode={rule.isWhole ? 'numeric' : 'decimal'}
+      returnKeyType="done"
+      autoComplete="off"
+      importantForAutofill="no"
+      keyboardAppearance="dark"
+      selectTextOnFocus
+      maxLength={SHORT_ENTRY_MAX}
+      placeholder="–"
+      placeholderTextColor={colors.secondary}
+      value={text}
+      onChangeText={(entered) => {
+        setTyped(entered);
+        onType(entered);
+      }}
+      style={[styles.field, mistyped !== undefined && styles.refused, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    ...typeScale.row,
+    minHeight: TOUCH_SIZE,
+    textAlign: 'center',
+    color: colors.text,
+    backgroundColor: colors.input,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.input,
+  },
+  refused: { borderColor: colors.coral },
+});
