@@ -18,7 +18,7 @@ module.exports = (test) => {
 
   test('check 2: a rename leaves the old day as it was', async (app) => {
     await app.firstRun();
-    await app.tap('Previous day');
+    await app.openDay('2027-01-05');
     await app.answer('Anger', 3);
     await app.save();
     await app.openItems();
@@ -29,8 +29,9 @@ module.exports = (test) => {
     await app.dontSee(/Irritation/);
 
     await app.tab('Today');
+    await app.edit();
     await app.see('now Irritation');
-    await app.tap('Next day');
+    await app.openDay('2027-01-06');
     await app.find('radio', 'Irritation, 3', { checked: false });
     await app.dontSee('Anger');
   });
@@ -40,7 +41,7 @@ module.exports = (test) => {
     await app.goOffline();
     await app.answer('Fear', 4);
     await app.save();
-    await app.see('Jan 6: Complete');
+    await app.see('Today’s card is complete');
     await app.tap('Crisis help');
     await app.see(/call 911 or your local emergency services/);
     await app.find('button', 'Call 988');
@@ -48,8 +49,10 @@ module.exports = (test) => {
     await app.see('Nobody monitors this diary. Calls and texts need phone service.');
 
     await app.tap('Close');
+    await app.openInHistory('January 6');
+    await app.expectStored('Fear', '4');
     await app.tab('Reports');
-    await app.find('img', /^Fear by day\. Jan 6: 4\./);
+    await app.find('button', 'Preview');
     await app.exportBackup();
   });
 };

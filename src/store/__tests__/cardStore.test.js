@@ -32,6 +32,7 @@ const ANSWERS = {
   urge: (n) => rated(n % 6),
   target: (n) => ({ ...BLANK, acted: n % 3 > 0, count: n < 3 ? null : n % 3 }),
   skill: (n) => ({ ...BLANK, acted: true, value: n === 1 ? null : n }),
+  amount: (n) => ({ ...BLANK, amount: n / 4 }),
   medication: (n) => ({ ...BLANK, medStatus: ['taken', 'missed', 'partial'][n % 3] }),
 };
 
@@ -109,7 +110,7 @@ test('under any sequence of actions, no label changes, no null becomes 0 and no 
           await app.card.save(date, action);
           model.save(date, action);
         } else if (action === 'rename' || action === 'add') {
-          if (action === 'add') app.item.startAdding(Object.keys(ANSWERS)[n % 5]);
+          if (action === 'add') app.item.startAdding(Object.keys(ANSWERS)[n % 6]);
           else app.item.startRenaming(real);
           const named = action === 'add' ? { ...app.item.naming.item } : item;
           if (action === 'add') [model.items, inPlay].forEach((list) => list.push(named));

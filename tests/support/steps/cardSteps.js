@@ -22,6 +22,11 @@ module.exports = {
     await this.tap(FULL_DATE.format(new Date(date)));
   },
 
+  /** Taps the tab that is already open. */
+  tabAgain(name) {
+    return this.tap(name, this.native?.Platform.OS === 'ios' ? 'button' : 'tab');
+  },
+
   /** Goes from a read-only card to its editor. */
   async edit() {
     await this.tap('Edit');
