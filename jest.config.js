@@ -28,6 +28,9 @@ function phone(platform, testPathIgnorePatterns) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/native/*.test.js'],
     testPathIgnorePatterns,
+    // One id, one cache folder.
+    id: 'phones',
+    transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/phoneTransform.js', { platform }] },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: SETUP,
   };

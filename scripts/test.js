@@ -1,15 +1,40 @@
+const { spawn } = require('node:child_process');
+const { once } = require('node:events');
 const { ensureChromium } = require('./chromium');
-const { installIfMissing, run } = require('./run');
+const { installIfMissing, ROOT } = require('./run');
 
-installIfMissing();
-ensureChromium();
-for (const script of [
-  'lint',
-  'format:check',
-  'typecheck',
-  'test:quick',
-  'build:web',
-  'test:browser',
-]) {
-  run('npm', ['run', script]);
+/** The lanes run side by side, and each runs its scripts in order. */
+const LANES = [
+  ['build:web', 'test:browser'],
+  ['test:quick', 'typecheck', 'lint', 'format:check'],
+];
+
+/** Prints the script's output in one piece, once it has ended. */
+async function passes(script) {
+  const started = Date.now();
+  const child = spawn(`npm run ${script}`, { cwd: ROOT, shell: true });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (part) => output.push(part));
+  const [status] = await once(child, 'close');
+  const seconds = Math.round((Date.now() - started) / 1000);
+  console.log(
+    `${Buffer.concat(output)}\n${script} ${status === 0 ? 'passed' : 'FAILED'} in ${seconds} s`,
+  );
+  return status === 0;
 }
+
+async function firstFailure(scripts) {
+  for (const script of scripts) if (!(await passes(script))) return script;
+  return null;
+}
+
+async function main() {
+  installIfMissing();
+  ensureChromium();
+  console.log(`Running ${LANES.flat().join(', ')}. Each prints its output when it ends.`);
+  const failures = (await Promise.all(LANES.map(firstFailure))).filter(Boolean);
+  console.log(failures.length > 0 ? `\nFailed: ${failures.join(', ')}` : '\nAll passed.');
+  process.exitCode = failures.length > 0 ? 1 : 0;
+}
+
+main();
