@@ -14,6 +14,7 @@ const month = (day: Day) => MONTHS[Number(day.slice(5, 7)) - 1]!;
 export const dayNumber = (day: Day) => Number(day.slice(8));
 export const weekdayName = (day: Day) => WEEKDAYS[toUtcDate(day).getUTCDay()]!;
 export const shortWeekday = (day: Day) => weekdayName(day).slice(0, 3);
+export const weekdayAndDay = (day: Day) => `${shortWeekday(day)} ${dayNumber(day)}`;
 export const monthAndDay = (day: Day) => `${month(day).slice(0, 3)} ${dayNumber(day)}`;
 export const shortDate = (day: Day) => `${shortWeekday(day)}, ${monthAndDay(day)}`;
 export const dateWithYear = (day: Day) => `${monthAndDay(day)}, ${year(day)}`;

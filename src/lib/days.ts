@@ -38,8 +38,17 @@ export function rangeEndingOn(end: Day, length: number): DayRange {
   return { start: shiftDay(end, 1 - length), end };
 }
 
+export function sameRange(a: DayRange, b: DayRange): boolean {
+  return a.start === b.start && a.end === b.end;
+}
+
+/** From 1 (Monday) to 7. */
+export function weekdayOf(day: Day): number {
+  return toUtcDate(day).getUTCDay() || 7;
+}
+
 export function mondayOf(day: Day): Day {
-  return shiftDay(day, -((toUtcDate(day).getUTCDay() + 6) % 7));
+  return shiftDay(day, 1 - weekdayOf(day));
 }
 
 /** The month that holds `day`, or one that is `offset` months from it. */

@@ -12,6 +12,7 @@ import { DayDetailScreen } from '../screens/history/DayDetailScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { NoticeBanner } from '../screens/overlays/NoticeBanner';
 import { ReportPreviewScreen } from '../screens/reports/ReportPreviewScreen';
+import { ReportReviewScreen } from '../screens/reports/ReportReviewScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { ItemsScreen } from '../screens/settings/ItemsScreen';
 import { LockSetupScreen } from '../screens/settings/LockSetupScreen';
@@ -53,6 +54,7 @@ export function TabStack({ route }: Props) {
           <Stack.Screen name="ChainList" getComponent={() => ChainListScreen} />
           <Stack.Screen name="ChainEditor" getComponent={() => ChainEditorScreen} />
           <Stack.Screen name="ReportSummary" getComponent={() => ReportsScreen} />
+          <Stack.Screen name="ReportReview" getComponent={() => ReportReviewScreen} />
           <Stack.Screen name="ReportPreview" getComponent={() => ReportPreviewScreen} />
           <Stack.Screen name="SettingsList" getComponent={() => SettingsScreen} />
           <Stack.Screen name="Items" getComponent={() => ItemsScreen} />

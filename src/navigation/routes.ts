@@ -13,6 +13,7 @@ export type StackRoutes = {
   ChainList: undefined;
   ChainEditor: { id: string };
   ReportSummary: undefined;
+  ReportReview: undefined;
   ReportPreview: undefined;
   SettingsList: undefined;
   Items: undefined;

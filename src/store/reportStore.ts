@@ -1,120 +1,143 @@
 import { withDatabase, type Sql } from '../data/db/connection';
 import { readDayCards, readEntries, readLoggedSpan } from '../data/repositories/cardRepository';
 import { readChainsIn } from '../data/repositories/chainRepository';
-import { mayReportOnAnyRange } from '../domain/access/accessRules';
-import { buildReport } from '../domain/report/buildReport';
-import {
-  bothPeriodsOf,
-  rangeFor,
-  rangeProblem,
-  type RangePreset,
-} from '../domain/report/rangeRules';
+import { readUnsaved, readUnsavedKeys } from '../data/repositories/unsavedRepository';
+import { mayReportOn } from '../domain/access/accessRules';
+import { buildReport, daysToRead } from '../domain/report/buildReport';
+import { looseEndsOf, type LooseEnds } from '../domain/report/looseEnds';
+import { periodInForce, periodProblem, rangeOf, type Period } from '../domain/report/rangeRules';
+import { rangeEndingOn, sameRange } from '../lib/days';
 import { prepareDocument } from '../services/print/printService';
 import type { Day, DayRange } from '../types/diary';
-import type { DocumentOptions, Report, ReportDocument } from '../types/report';
-import { attempt } from './attempt';
+import type { ReportPreset } from '../types/preferences';
+import type { Report, ReportDocument } from '../types/report';
+import { attempt, attemptOrNotify } from './attempt';
 import { createDiaryStore } from './diaryLifetime';
 import { useItemStore } from './itemStore';
+import { usePrepStore } from './prepStore';
 import { currentAccess, useProStore } from './proStore';
 import { systemSheetGuard } from './systemSheetGuard';
 import { startTiming } from './telemetryEvents';
 
+type Delivery = 'print' | 'share';
+
+interface Reading {
+  report: Report;
+  looseEnds: LooseEnds;
+}
+
 interface ReportState {
-  preset: RangePreset;
   /** As typed. */
   custom: DayRange;
-  options: DocumentOptions;
-  /** The charted items, kept from one range to the next. Null until the user chooses. */
-  trendIds: string[] | null;
-  report: Report | null;
-  /** While true, `report` may be out of date and must not be printed. */
+  isAskingWeekday: boolean;
+  reading: Reading | null;
+  /** While true, `reading` may be out of date and must not be printed. */
   isReading: boolean;
   readFailure: string | null;
-  isSending: boolean;
-  sendFailure: string | null;
-  choosePreset: (preset: RangePreset) => void;
+  /** The dates for which chains were switched on. */
+  chainsOnFor: DayRange | null;
+  sending: Delivery | null;
+  choosePreset: (preset: ReportPreset) => void;
+  askWeekday: (isAskingWeekday: boolean) => void;
+  chooseWeekday: (weekday: number) => void;
   editCustom: (changes: Partial<DayRange>) => void;
-  setOptions: (changes: Partial<DocumentOptions>) => void;
-  chooseTrends: (trendIds: string[]) => void;
+  includeChains: (isIncluded: boolean) => void;
   refresh: () => Promise<void>;
-  send: (how: 'print' | 'share', document: ReportDocument) => Promise<void>;
+  send: (how: Delivery, document: ReportDocument) => Promise<void>;
 }
 
-async function readReport(sql: Sql, range: DayRange, today: Day): Promise<Report> {
-  const bothPeriods = bothPeriodsOf(range);
-  return buildReport({
-    range,
-    today,
-    items: useItemStore.getState().items,
-    firstDay: (await readLoggedSpan(sql))?.start ?? null,
-    dayCards: await readDayCards(sql, bothPeriods),
-    entries: await readEntries(sql, bothPeriods),
-    chains: await readChainsIn(sql, range),
-  });
+async function read(sql: Sql, period: Period, today: Day): Promise<Reading> {
+  const todayHasCard =
+    period.preset === 'session' &&
+    (await readDayCards(sql, { start: today, end: today })).length > 0;
+  const range = rangeOf(period, today, todayHasCard);
+  const request = { range, today, isCustom: period.preset === 'custom' };
+  const span = daysToRead(request);
+  // Sent together, as each round trip to the browser's database costs more than its query.
+  const [logged, dayCards, entries, chains, unsavedDays, unsavedChains] = await Promise.all([
+    readLoggedSpan(sql),
+    readDayCards(sql, span),
+    readEntries(sql, span),
+    readChainsIn(sql, range),
+    readUnsavedKeys(sql, 'card'),
+    readUnsaved(sql, 'chain'),
+  ]);
+  const { items } = useItemStore.getState();
+  const firstDay = logged?.start ?? null;
+  const report = buildReport({ ...request, items, firstDay, dayCards, entries, chains });
+  const looseEnds = looseEndsOf(report, request, { days: unsavedDays, chains: unsavedChains });
+  return { report, looseEnds };
 }
-
-let latestRead = 0;
 
 export const useReportStore = createDiaryStore<ReportState>((set, get) => {
-  /** Each new report starts without chains. */
-  function startReport(changes: Partial<ReportState>) {
-    set({ ...changes, report: null, options: { ...get().options, includeChains: false } });
-    void get().refresh();
-  }
+  let latestRead = 0;
 
   return {
-    preset: 'week',
-    custom: { start: '', end: '' },
-    options: { name: '', topic: '', includeNotes: true, includeChains: false },
-    trendIds: null,
-    report: null,
+    custom: rangeEndingOn(currentAccess().today, 7),
+    isAskingWeekday: false,
+    reading: null,
     isReading: false,
     readFailure: null,
-    isSending: false,
-    sendFailure: null,
+    chainsOnFor: null,
+    sending: null,
 
-    choosePreset(preset) {
-      const access = currentAccess();
-      if (preset === get().preset) return;
-      if (preset !== 'week' && !mayReportOnAnyRange(access)) {
-        return void useProStore.getState().offer('reports');
-      }
+    choosePreset(reportPreset) {
+      if (!mayReportOn(currentAccess(), reportPreset))
+        return void useProStore.getState().offer('reports', () => get().choosePreset(reportPreset));
+      const prep = usePrepStore.getState();
+      if (reportPreset === 'session' && prep.sessionWeekday === null) return get().askWeekday(true);
+
       // A custom range starts from the one on screen.
-      startReport({ preset, custom: rangeFor(get().preset, get().custom, access.today) });
+      const shown = get().reading?.report.current;
+      if (reportPreset === 'custom' && shown)
+        set({ custom: { start: shown.start, end: shown.end } });
+      prep.choose({ reportPreset });
+      void get().refresh();
     },
-    editCustom: (changes) => startReport({ custom: { ...get().custom, ...changes } }),
-    setOptions: (changes) => set({ options: { ...get().options, ...changes } }),
 
-    chooseTrends: (trendIds) => set({ trendIds }),
+    askWeekday: (isAskingWeekday) => set({ isAskingWeekday }),
+
+    chooseWeekday(sessionWeekday) {
+      set({ isAskingWeekday: false });
+      usePrepStore.getState().choose({ sessionWeekday });
+      get().choosePreset('session');
+    },
+
+    editCustom(changes) {
+      set({ custom: { ...get().custom, ...changes } });
+      void get().refresh();
+    },
+
+    includeChains: (isIncluded) =>
+      set({ chainsOnFor: (isIncluded && get().reading?.report.current) || null }),
 
     async refresh() {
       const thisRead = ++latestRead;
       const access = currentAccess();
-      const preset = mayReportOnAnyRange(access) ? get().preset : 'week';
-      const range = rangeFor(preset, get().custom, access.today);
-      if (rangeProblem(range, access.today)) return set({ report: null, isReading: false });
+      const period = periodInForce(usePrepStore.getState(), get().custom, access);
+      if (periodProblem(period, access.today)) return set({ reading: null, isReading: false });
 
-      const shown = get().report?.current;
-      if (shown && (shown.start !== range.start || shown.end !== range.end))
-        get().setOptions({ includeChains: false });
-      set({ preset, isReading: true, readFailure: null, sendFailure: null });
+      set({ isReading: true, readFailure: null });
       const stopTiming = startTiming('report');
-      let report: Report | null = null;
       const readFailure = await attempt('read', async () => {
-        report = await withDatabase((sql) => readReport(sql, range, access.today));
+        const reading = await withDatabase((sql) => read(sql, period, access.today));
+        if (thisRead !== latestRead) return;
+        // Chains are the most private part, so each new period starts without them.
+        const { chainsOnFor } = get();
+        const staysOn = chainsOnFor && sameRange(chainsOnFor, reading.report.current);
+        set({ reading, isReading: false, chainsOnFor: staysOn ? chainsOnFor : null });
       });
       stopTiming();
-      if (thisRead === latestRead) set({ report, readFailure, isReading: false });
+      if (readFailure && thisRead === latestRead)
+        set({ reading: null, readFailure, isReading: false });
     },
 
     async send(how, document) {
-      if (get().isSending) return;
-      set({ isSending: true, sendFailure: null });
+      if (get().sending) return;
+      set({ sending: how });
       const open = systemSheetGuard();
-      const sendFailure = await attempt(how, async () =>
-        open(await prepareDocument(document, how)),
-      );
-      set({ isSending: false, sendFailure });
+      await attemptOrNotify(how, async () => open(await prepareDocument(document, how)));
+      set({ sending: null });
     },
   };
 });

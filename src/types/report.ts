@@ -1,123 +1,174 @@
 import type { StoredChain } from './chain';
-import type { Answer, Day, DayRange, DayStatus, ItemKind } from './diary';
+import type { Day, DayCard, DayRange, DayStatus, Entry, Item, ItemKind } from './diary';
+
+export interface ReportRequest {
+  range: DayRange;
+  today: Day;
+  /** A custom range is exactly what the user chose, so it has no earlier days. */
+  isCustom: boolean;
+}
+
+/** Cards and entries must cover `daysToRead`. Any beyond it are ignored. */
+export interface ReportSource extends ReportRequest {
+  /** The date of the diary's first card. */
+  firstDay: Day | null;
+  /** In display order, archived ones too. */
+  items: Item[];
+  dayCards: DayCard[];
+  /** In date order. */
+  entries: Entry[];
+  /** Drafts too. */
+  chains: StoredChain[];
+}
 
 export interface Coverage extends DayRange {
   length: number;
   logged: number;
-  missingDays: Day[];
   draftDays: Day[];
-}
-
-/** Averages and their deltas are already rounded for display. Null stands for "—". */
-export interface AverageFigures {
-  average: string | null;
-  answered: number;
-}
-export interface RatingFigures extends AverageFigures {
-  highest: number | null;
-  highestOn: Day[];
-}
-export interface TargetFigures {
-  yesOn: Day[];
-  answered: number;
-  total: number;
-  atLeast: boolean;
-}
-export interface SkillFigures extends AverageFigures {
-  checked: number;
-}
-export interface MedicationFigures {
-  taken: number;
-  partial: number;
-  missed: number;
-  answered: number;
-}
-
-interface Periods<Figures> {
-  current: Figures;
-  previous: Figures;
-}
-export type ItemFigures =
-  | ({ kind: 'emotion' | 'urge'; averageDelta: string | null } & Periods<RatingFigures>)
-  | ({ kind: 'target'; countDelta: number | null } & Periods<TargetFigures>)
-  | ({
-      kind: 'skill';
-      averageDelta: string | null;
-      countDelta: number | null;
-    } & Periods<SkillFigures>)
-  | ({ kind: 'medication'; countDelta: number | null } & Periods<MedicationFigures>);
-
-/** A figure in words: the number to read first, then what qualifies it. */
-export interface Phrase {
-  lead: string;
-  detail: string;
-}
-
-export interface ComparisonRow {
-  itemId: string;
-  title: string;
-  labels: string[];
-  /** Each label with its dates, when there are several. */
-  labelHistory: string | null;
-  figures: ItemFigures;
-  current: Phrase;
-  previous: Phrase;
-  delta: Phrase;
-}
-
-export interface ComparisonSection {
-  kind: ItemKind;
-  rows: ComparisonRow[];
-}
-
-export interface Highlight {
-  itemId: string;
-  title: string;
+  /** Every day with no card, so that logged and missing add up to the length. */
+  missingDays: Day[];
+  /** How many of the missing days came before the diary's first card. */
+  beforeFirstCard: number;
+  /** "6 logged (1 draft), 24 missing (23 before the first card)" */
   text: string;
 }
-export interface HighlightList {
-  title: string;
-  lines: Highlight[];
-  /** What to say when there are no lines. */
-  otherwise: string;
-}
 
-export interface Trend {
-  itemId: string;
-  kind: ItemKind;
-  title: string;
-  /** One per day of the range; null on missing and unanswered days. */
-  values: (number | null)[];
-}
-
-export interface WeekDay {
+export interface ReportDay {
   date: Day;
   status: DayStatus;
+  isBeforeFirstCard: boolean;
   note: string;
 }
-export type WeekCell = Answer | 'missingDay' | 'notOnCard';
-export interface WeekRow {
-  kind: ItemKind;
-  label: string;
-  cells: WeekCell[];
-}
-export interface Week extends DayRange {
-  days: WeekDay[];
-  rows: WeekRow[];
+
+/** How much an answer draws the eye. Quiet is the ordinary; flagged is what a therapist looks for. */
+export type Emphasis = 'quiet' | 'plain' | 'strong' | 'flagged';
+
+/** A day at a glance. A bar is as tall as its level; a dash is an answered 0 or No. */
+export type Mark = 'none' | 'dash' | 'bar' | 'dot' | 'halfRing' | 'ring';
+
+export interface DayCell {
+  state: 'answered' | 'unanswered' | 'notOnCard' | 'noCard';
+  /** For a table: "3", "Yes ×2", "Partial", "✓ 5/7", "–". Empty where nothing is printed. */
+  text: string;
+  /** For a screen reader: "Yes, 2 times", "not answered", "no card". */
+  spoken: string;
+  /** The height on the row's chart, from 0 to its `max`. Null is a gap, never a zero. */
+  level: number | null;
+  mark: Mark;
+  emphasis: Emphasis;
 }
 
+/** What a row's levels are plotted against. */
+export interface Axis {
+  /** What a level means: "Times a day". */
+  caption: string;
+  max: number;
+  /** Evenly spaced from 0 to `max`: "0" to "5", or "No", "Partial", "Yes". */
+  ticks: string[];
+}
+
+/** A number and the quieter words after it: "1" "of 6", "1.4" "(5)", "+17" "pts", "—" "". */
+export interface Figure {
+  lead: string;
+  rest: string;
+  /** "Yes on 1 of 6 answered days", "up 17 percentage points", "not answered". */
+  spoken: string;
+}
+
+/** One line of what a row opens to: "Highest", "5 on Sat 2", and the same for the previous period. */
+export interface Detail {
+  term: string;
+  current: string;
+  previous: string;
+  /** Empty where no change is worked out. */
+  change: string;
+}
+
+export interface ReportRow {
+  itemId: string;
+  kind: ItemKind;
+  /** The names recorded on the days shown ("Anger → Irritation"), told apart from a namesake. */
+  title: string;
+  /** One for each of the report's days. */
+  cells: DayCell[];
+  axis: Axis;
+  current: Figure;
+  previous: Figure;
+  change: Figure;
+  /** The row's own figure comes first. */
+  details: Detail[];
+}
+
+export interface ReportSection {
+  kind: ItemKind;
+  /** "Behaviors", "Urges, 0–5" */
+  title: string;
+  /** What the figures are: "Yes, of days answered". */
+  caption: string;
+  rows: ReportRow[];
+}
+
+export interface HeadlineLine {
+  itemId: string;
+  title: string;
+  /** "Sat 2 ×7, Mon 4", "5 on Sat 2", "No on all 6 answered days", "not answered". */
+  text: string;
+  /** Flagged: acted on, or an urge of 4 or 5. Plain: an urge of 1 to 3, or not answered. */
+  emphasis: Emphasis;
+}
+
+/** In card order, never sorted by value. */
+export interface Headline {
+  behaviors: HeadlineLine[];
+  urges: HeadlineLine[];
+}
+
+/** Only the behaviors acted on, and the urges above 0. */
+export interface EarlierDays extends Headline, DayRange {
+  /** "Thu 31 – Sun 3" */
+  dates: string;
+}
+
+/** An item with no row that was answered in the previous period. */
+export interface PreviousOnly {
+  itemId: string;
+  /** "TIPP used on 4 of 6 logged days", to be joined into one line. */
+  text: string;
+}
+
+export interface CardChange {
+  date: Day;
+  /** "Anger is Irritation from Mon 4." */
+  text: string;
+}
+
+/** One of the consecutive 7-day tables of a longer report. */
+export interface Week extends DayRange {
+  days: ReportDay[];
+  sections: (Omit<ReportSection, 'rows'> & { rows: Pick<ReportRow, 'title' | 'cells'>[] })[];
+}
+
+/** Worded once, here. The Reports tab and the document only lay it out. */
 export interface Report {
-  days: Day[];
+  days: ReportDay[];
   current: Coverage;
   previous: Coverage;
-  /** Logged, missing and draft days against the previous period, in words. */
+  /** "logged +1, missing −1, drafts 0" */
   coverageChange: string;
-  coverageNote: string | null;
-  highlights: HighlightList[];
-  sections: ComparisonSection[];
-  trends: Trend[];
+  /** "Earlier in the last week". Null when there is nothing to tell. */
+  earlier: EarlierDays | null;
+  headline: Headline;
+  /** Behaviors and urges first. No section is empty. */
+  sections: ReportSection[];
+  previousOnly: PreviousOnly[];
+  /** In date order. */
+  cardChanges: CardChange[];
+  /** Empty for up to 7 days, where `sections` is the table. */
   weeks: Week[];
+  /** Complete and dated in range: the ones that can be printed. */
   chains: StoredChain[];
+  /** Dated in range, but never printed. */
+  draftChains: StoredChain[];
 }
 
 /** The user's choices for the printed document. */

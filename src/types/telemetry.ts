@@ -6,6 +6,7 @@ export type ScreenName =
   | 'ChainList'
   | 'ChainEditor'
   | 'ReportSummary'
+  | 'ReportReview'
   | 'ReportPreview'
   | 'SettingsList'
   | 'Items'

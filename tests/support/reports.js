@@ -1,16 +1,26 @@
 const { buildReport } = require('../../src/domain/report/buildReport');
 const { TODAY } = require('./diaries');
 
+const byDate = (rows) => [...rows].sort((a, b) => (a.date < b.date ? -1 : +(a.date > b.date)));
+
+function inFormat2({ items, entries }) {
+  return {
+    items: items.map((item) => ({ archivedOn: null, replacesItemId: null, ...item })),
+    entries: entries.map((entry) => ({ amount: null, ...entry })),
+  };
+}
+
 /** The report of a backup, without a database. */
-function reportOf(backup, range, today = TODAY) {
-  const byDate = (rows) => [...rows].sort((a, b) => a.date.localeCompare(b.date));
+function reportOf(backup, range, today = TODAY, { isCustom = false } = {}) {
+  const { items, entries } = backup.schemaVersion === 1 ? inFormat2(backup) : backup;
   return buildReport({
     range,
     today,
+    isCustom,
     firstDay: byDate(backup.dayCards)[0]?.date ?? null,
-    items: backup.items,
+    items,
     dayCards: backup.dayCards,
-    entries: byDate(backup.entries).map((entry) => ({ amount: null, ...entry })),
+    entries: byDate(entries),
     chains: backup.chains.map((chain) => ({
       ...chain,
       links: backup.chainLinks.filter((link) => link.chainId === chain.id),

@@ -1,6 +1,7 @@
 import { mondayOf, rangeEndingOn } from '../../lib/days';
 import { FREE_CUSTOM_ITEMS, FREE_DAYS } from '../../lib/limits';
 import type { Day, DayRange, Item, ItemKind } from '../../types/diary';
+import type { ReportPreset } from '../../types/preferences';
 import { activeItems } from '../items/itemRules';
 
 export interface Access {
@@ -38,8 +39,8 @@ export function currentWeek(today: Day): DayRange {
   return { start: mondayOf(today), end: today };
 }
 
-export function mayReportOnAnyRange({ isPro }: Access): boolean {
-  return isPro;
+export function mayReportOn({ isPro }: Access, preset: ReportPreset): boolean {
+  return isPro || preset === 'week';
 }
 
 /** Covers adding an item and bringing one back from the archive. */

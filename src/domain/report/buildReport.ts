@@ -1,97 +1,114 @@
-import { daysIn, isWithin } from '../../lib/days';
+import { isWithin } from '../../lib/days';
 import { groupBy } from '../../lib/lists';
-import { counted } from '../../lib/text';
-import type { StoredChain } from '../../types/chain';
-import type { Day, DayCard, DayRange, Entry, Item, ItemKind } from '../../types/diary';
-import type { ComparisonRow, Coverage, Report, Trend } from '../../types/report';
-import { isAnswered } from '../card/answerRules';
+import type { Day, DayRange, Item, ItemKind } from '../../types/diary';
+import type {
+  Coverage,
+  PreviousOnly,
+  Report,
+  ReportDay,
+  ReportRequest,
+  ReportRow,
+  ReportSection,
+  ReportSource,
+} from '../../types/report';
 import { isShownEntry } from '../card/cardRules';
-import { wordCoverageChange, wordFigures } from './figureWording';
-import { highlights } from './highlights';
-import { itemFigures } from './itemFigures';
-import { labelUses } from './labelUses';
-import { bothPeriodsOf, previousRange } from './rangeRules';
+import { cardChanges } from './cardChanges';
+import { AXES, dayCells } from './dayCells';
+import { earlierDays, headlineOf } from './headline';
+import { itemFigures, KIND_FIGURES, periodOf } from './itemFigures';
+import { titleOf, tracked, withKind, type Tracked } from './itemNames';
+import {
+  coverageChange,
+  coverageOf,
+  dayName,
+  earlierRange,
+  entriesIn,
+  reportDays,
+} from './periods';
+import { previousRange } from './rangeRules';
 import { weeklyTables } from './weeklyTables';
 
-const SECTION_ORDER: ItemKind[] = ['target', 'urge', 'emotion', 'skill', 'medication'];
+const KINDS = Object.keys(KIND_FIGURES) as ItemKind[];
 
-export interface ReportSource {
-  range: DayRange;
-  today: Day;
-  /** The date of the diary's first card. */
-  firstDay: Day | null;
-  /** In display order. */
-  items: Item[];
-  dayCards: DayCard[];
-  /** In date order. */
-  entries: Entry[];
-  chains: StoredChain[];
+/** The period, the one before it and the earlier days of the last week, as one span. */
+export function daysToRead(request: ReportRequest): DayRange {
+  const { start } = previousRange(request.range);
+  const earlier = earlierRange(request);
+  return {
+    start: earlier && earlier.start < start ? earlier.start : start,
+    end: request.range.end,
+  };
 }
 
-function coverageOf(range: DayRange, cards: Map<Day, DayCard>): Coverage {
-  const days = daysIn(range);
-  const missingDays = days.filter((day) => !cards.has(day));
-  const draftDays = days.filter((day) => cards.get(day)?.status === 'draft');
-  const logged = days.length - missingDays.length;
-  return { ...range, length: days.length, logged, missingDays, draftDays };
+function trackedItems(source: ReportSource): Tracked[] {
+  const entries = entriesIn(daysToRead(source), source.entries).filter(isShownEntry);
+  const items = KINDS.flatMap((kind) => source.items.filter((item) => item.kind === kind));
+  return tracked(
+    items,
+    groupBy(entries, (entry) => entry.itemId),
+  );
 }
 
-function coverageNote({ missingDays }: Coverage, { today, firstDay }: ReportSource): string | null {
-  const early = missingDays.filter((day) => day !== today && (firstDay === null || day < firstDay));
-  const parts = [
-    missingDays.includes(today) && 'today',
-    early.length > 0 && `${counted(early.length, 'day')} before the first card`,
-  ].filter(Boolean);
-  return parts.length > 0 ? `The missing days include ${parts.join(' and ')}.` : null;
+function rowOf(one: Tracked, days: ReportDay[], current: Coverage, previous: Coverage): ReportRow {
+  const { id: itemId, kind } = one.item;
+  const entries = entriesIn(current, one.entries);
+  const cells = dayCells(kind, days, entries);
+  const before = periodOf(entriesIn(previous, one.entries), previous);
+  const figures = itemFigures(kind, periodOf(entries, current), before);
+  return { itemId, kind, title: titleOf(one, entries), cells, axis: AXES[kind](cells), ...figures };
 }
 
-function trendOf({ itemId, title, figures }: ComparisonRow, entries: Entry[], days: Day[]): Trend {
-  const values = new Map(entries.map((entry) => [entry.date, entry.value]));
-  return { itemId, kind: figures.kind, title, values: days.map((day) => values.get(day) ?? null) };
-}
-
-/** Everything that the summary, the charts and the document show. They only render it. */
-export function buildReport(source: ReportSource): Report {
-  const { range, items } = source;
-  const days = daysIn(range);
-  const cards = new Map(source.dayCards.map((card) => [card.date, card]));
-  const current = coverageOf(range, cards);
-  const previous = coverageOf(previousRange(range), cards);
-
-  const bothPeriods = bothPeriodsOf(range);
-  const shown = source.entries.filter((e) => isWithin(bothPeriods, e.date) && isShownEntry(e));
-  const entriesByItem = groupBy(shown, (entry) => entry.itemId);
-
-  const rows = items.flatMap(({ id, kind }): ComparisonRow[] => {
-    const entries = entriesByItem.get(id) ?? [];
-    const answers = entries.filter(isAnswered);
-    if (answers.length === 0) return [];
-    const answersIn = (period: Coverage) => ({
-      answers: answers.filter((entry) => isWithin(period, entry.date)),
-      loggedDays: period.logged,
-    });
-    const figures = itemFigures(kind, answersIn(current), answersIn(previous));
-    const words = wordFigures(figures, { current, previous });
-    return [{ itemId: id, ...labelUses(entries), figures, ...words }];
+function sectionsOf(rows: ReportRow[]): ReportSection[] {
+  return [...groupBy(rows, (row) => row.kind)].map(([kind, kindRows]) => {
+    const { title, caption } = KIND_FIGURES[kind];
+    return { kind, title, caption, rows: kindRows };
   });
-  const rowsOf = (kind: ItemKind) => rows.filter((row) => row.figures.kind === kind);
+}
+
+function previousOnly(one: Tracked, previous: Coverage): PreviousOnly[] {
+  const entries = entriesIn(previous, one.entries);
+  const period = periodOf(entries, previous);
+  if (period.answers.length === 0) return [];
+  const { spoken } = KIND_FIGURES[one.item.kind].measure(period).figure;
+  return [{ itemId: one.item.id, text: `${withKind(titleOf(one, entries), one)} ${spoken}` }];
+}
+
+/** Everything that the Reports tab and the document show. They only lay it out. */
+export function buildReport(source: ReportSource): Report {
+  const { range, today } = source;
+  const before = previousRange(range);
+  const [days, daysBefore] = [reportDays(range, source), reportDays(before, source)];
+  const [current, previous] = [coverageOf(range, days), coverageOf(before, daysBefore)];
+  const nameDay = (day: Day) => dayName(day, days.length);
+
+  const items = trackedItems(source);
+  const hasRow = ({ entries }: Tracked) => isWithin(range, entries.at(-1)?.date ?? null);
+  // With no card in the period, the headline still says what went unanswered.
+  const wasAsked = ({ archived, createdAt }: Item) =>
+    !archived && (range.end === today || createdAt.slice(0, 10) <= range.end);
+  const inHeadline = items.filter((one) => hasRow(one) || wasAsked(one.item));
+  const sections = sectionsOf(
+    items.filter(hasRow).map((one) => rowOf(one, days, current, previous)),
+  );
+
+  const earlier = earlierRange(source);
+  const loggedDays = [...daysBefore, ...days]
+    .filter((day) => day.status !== 'missing')
+    .map((day) => day.date);
+  const chains = source.chains.filter((chain) => isWithin(range, chain.date));
 
   return {
     days,
     current,
     previous,
-    coverageChange: wordCoverageChange(current, previous),
-    coverageNote: coverageNote(current, source),
-    highlights: highlights(rowsOf('target'), rowsOf('urge')),
-    sections: SECTION_ORDER.map((kind) => ({ kind, rows: rowsOf(kind) })).filter(
-      (section) => section.rows.length > 0,
-    ),
-    trends: [...rowsOf('urge'), ...rowsOf('emotion')]
-      .filter((row) => row.figures.current.answered > 0)
-      .map((row) => trendOf(row, entriesByItem.get(row.itemId) ?? [], days)),
-    weeks: weeklyTables(days, items, cards, shown),
-    chains: source.chains.filter(
-      (chain) => chain.status === 'complete' && isWithin(range, chain.date),
-    ),
+    coverageChange: coverageChange(current, previous),
+    earlier: earlier && earlierDays(items, earlier),
+    headline: headlineOf(inHeadline, range),
+    sections,
+    previousOnly: items.filter((one) => !hasRow(one)).flatMap((one) => previousOnly(one, previous)),
+    cardChanges: cardChanges(items, { range, loggedDays, nameDay }),
+    weeks: weeklyTables(days, sections, items),
+    chains: chains.filter((chain) => chain.status === 'complete'),
+    draftChains: chains.filter((chain) => chain.status === 'draft'),
   };
 }

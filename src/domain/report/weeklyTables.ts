@@ -1,51 +1,37 @@
-import { groupBy, slicesOf } from '../../lib/lists';
-import { ITEM_KINDS, type Day, type DayCard, type Entry, type Item } from '../../types/diary';
-import type { Week, WeekCell, WeekDay, WeekRow } from '../../types/report';
-import { UNANSWERED } from '../card/answerRules';
+import { slicesOf } from '../../lib/lists';
+import type { ReportDay, ReportSection, Week } from '../../types/report';
+import { titleOf, type Tracked } from './itemNames';
+import { entriesIn, WEEK } from './periods';
 
-const DAYS_PER_TABLE = 7;
-
-function weekRows(days: WeekDay[], items: Item[], entries: Entry[]): WeekRow[] {
-  const entriesByItem = groupBy(entries, (entry) => entry.itemId);
-  return items.flatMap(({ id, kind }) => {
-    const itemEntries = entriesByItem.get(id) ?? [];
-    const byDate = new Map(itemEntries.map((entry) => [entry.date, entry]));
-    const labels = new Set(itemEntries.map((entry) => entry.labelSnapshot));
-
-    return [...labels].map((label) => {
-      const cells = days.map(({ date, status }): WeekCell => {
-        if (status === 'missing') return 'missingDay';
-        const entry = byDate.get(date);
-        if (entry) return entry.labelSnapshot === label ? entry : 'notOnCard';
-        // Unchecked skills are not stored, so no entry means unchecked.
-        return kind === 'skill' ? UNANSWERED : 'notOnCard';
-      });
-      return { kind, label, cells };
-    });
-  });
-}
-
-/** Consecutive 7-day tables from the first date. A renamed item has a row for each label. */
+/** Consecutive 7-day tables from the first date, each with the items and names of its own days. */
 export function weeklyTables(
-  dates: Day[],
-  items: Item[],
-  cards: Map<Day, DayCard>,
-  shownEntries: Entry[],
+  days: ReportDay[],
+  sections: ReportSection[],
+  items: Tracked[],
 ): Week[] {
-  const inCardOrder = ITEM_KINDS.flatMap((kind) => items.filter((item) => item.kind === kind));
-  const entriesByDate = groupBy(shownEntries, (entry) => entry.date);
+  if (days.length <= WEEK) return [];
+  const itemsById = new Map(items.map((one) => [one.item.id, one]));
 
-  return slicesOf(dates, DAYS_PER_TABLE).map((weekDates) => {
-    const days = weekDates.map((date): WeekDay => {
-      const card = cards.get(date);
-      return { date, status: card?.status ?? 'missing', note: card?.note ?? '' };
-    });
-    const entries = weekDates.flatMap((date) => entriesByDate.get(date) ?? []);
+  return slicesOf(days, WEEK).map((weekDays, index) => {
+    const range = { start: weekDays[0]!.date, end: weekDays.at(-1)!.date };
+    const weekSections = sections.map(({ kind, title, caption, rows }) => ({
+      kind,
+      title,
+      caption,
+      rows: rows.flatMap(({ itemId, cells }) => {
+        const one = itemsById.get(itemId)!;
+        const entries = entriesIn(range, one.entries);
+        if (entries.length === 0) return [];
+        return {
+          title: titleOf(one, entries),
+          cells: cells.slice(index * WEEK, (index + 1) * WEEK),
+        };
+      }),
+    }));
     return {
-      start: weekDates[0]!,
-      end: weekDates[weekDates.length - 1]!,
-      days,
-      rows: weekRows(days, inCardOrder, entries),
+      ...range,
+      days: weekDays,
+      sections: weekSections.filter(({ rows }) => rows.length > 0),
     };
   });
 }

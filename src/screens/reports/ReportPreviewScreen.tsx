@@ -5,21 +5,31 @@ import { AppText } from '../../components/ui/AppText';
 import { BackButton } from '../../components/ui/BackButton';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
-import { Message } from '../../components/ui/Message';
 import { Page } from '../../components/ui/Page';
 import { Pending } from '../../components/ui/Pending';
 import { reportDocument } from '../../domain/report/html/reportDocument';
+import { usePrepStore } from '../../store/prepStore';
 import { useReportStore } from '../../store/reportStore';
+
+/** The one document that is shown, printed and shared. */
+function useDocument() {
+  const report = useReportStore((state) => (state.isReading ? undefined : state.reading?.report));
+  const includeChains = useReportStore((state) => state.chainsOnFor !== null);
+  const name = usePrepStore((state) => state.reportName);
+  const topic = usePrepStore((state) => state.toTalkAbout);
+  const includeNotes = usePrepStore((state) => state.includeNotes);
+  return useMemo(
+    () => report && reportDocument(report, { name, topic, includeNotes, includeChains }),
+    [includeChains, includeNotes, name, report, topic],
+  );
+}
 
 export function ReportPreviewScreen() {
   const navigation = useNavigation();
-  const report = useReportStore((state) => (state.isReading ? null : state.report));
-  const options = useReportStore((state) => state.options);
+  const document = useDocument();
   const readFailure = useReportStore((state) => state.readFailure);
-  const isSending = useReportStore((state) => state.isSending);
-  const sendFailure = useReportStore((state) => state.sendFailure);
+  const sending = useReportStore((state) => state.sending);
   const { refresh, send } = useReportStore.getState();
-  const document = useMemo(() => report && reportDocument(report, options), [options, report]);
 
   const top = (
     <>
@@ -30,24 +40,23 @@ export function ReportPreviewScreen() {
     </>
   );
   const actions = document && (
-    <>
-      <Message text={sendFailure} />
-      <ButtonRow>
-        <Button
-          icon="printer"
-          title="Print"
-          disabled={isSending}
-          onPress={() => send('print', document)}
-        />
-        <Button
-          look="primary"
-          icon="share"
-          title="Share PDF"
-          disabled={isSending}
-          onPress={() => send('share', document)}
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <Button
+        icon="printer"
+        title="Print"
+        isBusy={sending === 'print'}
+        disabled={sending === 'share'}
+        onPress={() => send('print', document)}
+      />
+      <Button
+        look="primary"
+        icon="share"
+        title="Share PDF"
+        isBusy={sending === 'share'}
+        disabled={sending === 'print'}
+        onPress={() => send('share', document)}
+      />
+    </ButtonRow>
   );
 
   return (

@@ -1,78 +1,65 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { ComparisonPanel } from '../../components/report/ComparisonPanel';
-import { CoveragePanel } from '../../components/report/CoveragePanel';
-import { HighlightsPanel } from '../../components/report/HighlightsPanel';
-import { RangePicker } from '../../components/report/RangePicker';
-
-import { Button } from '../../components/ui/Button';
+import { StyleSheet, View } from 'react-native';
+import { FigureSection } from '../../components/report/FigureSection';
+import { PeriodNotes } from '../../components/report/PeriodNotes';
+import { WhatHappened } from '../../components/report/WhatHappened';
+import { AppText } from '../../components/ui/AppText';
 import { Page } from '../../components/ui/Page';
-import { PageTitle } from '../../components/ui/PageTitle';
 import { Pending } from '../../components/ui/Pending';
-import { rangeFor, rangeProblem } from '../../domain/report/rangeRules';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { useClockStore } from '../../store/clockStore';
+import { shortRange } from '../../lib/dayLabels';
+import { space } from '../../lib/theme';
 import { useReportStore } from '../../store/reportStore';
 import type { Report } from '../../types/report';
-import { BeforePrinting } from './BeforePrinting';
-import { Trends } from './Trends';
+import { LoadedChart } from './LoadedChart';
+import { PeriodChooser } from './PeriodChooser';
+import { PreviewBar } from './PreviewBar';
+import { Topic } from './Topic';
 
-const Summary = memo(function Summary({ report }: { report: Report }) {
+const Figures = memo(function Figures({ report }: { report: Report }) {
   return (
     <>
-      <CoveragePanel report={report} />
-      {report.current.logged > 0 && <HighlightsPanel highlights={report.highlights} />}
-      <BeforePrinting report={report} />
-      {report.trends.length > 0 && <Trends report={report} />}
+      {report.sections.length > 0 && (
+        <AppText variant="small" color="faint">
+          Changes are from {shortRange(report.previous)}. Tap a row for its chart.
+        </AppText>
+      )}
       {report.sections.map((section) => (
-        <ComparisonPanel key={section.kind} section={section} />
+        <FigureSection
+          key={section.kind}
+          section={section}
+          days={report.days}
+          Chart={LoadedChart}
+        />
       ))}
+      <PeriodNotes report={report} />
     </>
   );
 });
 
-export function ReportsScreen() {
-  const navigation = useNavigation();
-  const today = useClockStore((state) => state.today);
-  const { preset, custom, report, readFailure } = useReportStore(
-    useShallow(({ preset, custom, report, readFailure }) => ({
-      preset,
-      custom,
-      report,
-      readFailure,
-    })),
-  );
-  const { choosePreset, editCustom, refresh } = useReportStore.getState();
-  useRefreshOnFocus(refresh);
-  const problem = rangeProblem(rangeFor(preset, custom, today), today);
+function Waiting() {
+  const isReading = useReportStore((state) => state.isReading);
+  const failure = useReportStore((state) => state.readFailure);
+  const refresh = useReportStore((state) => state.refresh);
+  return isReading || failure ? <Pending failure={failure} onRetry={refresh} /> : null;
+}
 
-  const preview = (
-    <Button
-      look="primary"
-      icon="file-text"
-      title="Preview"
-      disabled={problem !== null}
-      onPress={() => navigation.navigate('ReportPreview')}
-    />
-  );
+export function ReportsScreen() {
+  const report = useReportStore((state) => state.reading?.report);
+  useRefreshOnFocus(useReportStore((state) => state.refresh));
+
   return (
-    <Page bottom={preview}>
-      <PageTitle title="Reports" subtitle="Get ready for your next session" />
-      <RangePicker
-        preset={preset}
-        custom={custom}
-        today={today}
-        problem={problem}
-        onPreset={choosePreset}
-        onCustom={editCustom}
-      />
-      {problem === null &&
-        (report ? (
-          <Summary report={report} />
-        ) : (
-          <Pending failure={readFailure} onRetry={refresh} />
-        ))}
+    <Page bottom={<PreviewBar />}>
+      <View style={styles.parts}>
+        <PeriodChooser />
+        {report ? <WhatHappened report={report} /> : <Waiting />}
+        {report && <Topic />}
+        {report && <Figures report={report} />}
+      </View>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  parts: { gap: space.md },
+});

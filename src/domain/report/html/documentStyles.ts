@@ -1,62 +1,92 @@
 import { html } from './markup';
-import { PAGE } from './pageFit';
+import { LINE, PAGE } from './pageFit';
 
-// Black on white with rules only: printers drop backgrounds and colour.
+// Printers drop backgrounds, so everything shows by weight, outline and rules.
+// WebKit alone knows -webkit-hyphens. It is given its margins by the print job, and must not add these.
 export const DOCUMENT_STYLES = html`<style>
-@page { margin: ${PAGE.margin}pt; }
-* { box-sizing: border-box; }
-html { -webkit-text-size-adjust: 100%; text-size-adjust: 100%; }
-body { margin: 0; color: #000; background: #fff; overflow-wrap: anywhere; word-wrap: break-word;
-  font: 9pt/11.5pt -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }
-h1 { font-size: 17pt; line-height: 1.2; margin: 0; }
-h2 { font-size: 11.5pt; line-height: 1.25; margin: 11pt 0 3pt; break-after: avoid; }
-h3 { font-size: 10pt; line-height: 1.25; margin: 7pt 0 2pt; break-after: avoid; }
-p { margin: 2pt 0; }
-ul, ol { margin: 0; padding-left: 16pt; }
-header { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline;
-  border-bottom: 1.5pt solid #000; padding-bottom: 3pt; margin-bottom: 5pt; }
-header p { font-size: 11.5pt; line-height: 1.25; font-weight: bold; }
-.highlights { display: flex; }
-.highlights section { flex: 1; min-width: 0; padding-right: 10pt; }
-.highlights ul { padding-left: 0; list-style: none; font-size: 10pt; line-height: 1.3; }
-.whole { break-inside: avoid; page-break-inside: avoid; }
-table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-th, td { padding: 0.75pt 3pt; text-align: left; vertical-align: top; font-weight: normal; }
-thead th, .band th { font-weight: bold; }
-.comparison { margin-bottom: 6pt; }
-.comparison td, .comparison th { border-bottom: 0.5pt solid #999; }
-.comparison thead th { border-bottom: 1pt solid #000; vertical-align: bottom; }
-.comparison b { white-space: nowrap; }
-.week td, .week th { border: 0.5pt solid #777; }
-.week td, .week thead th { text-align: center; }
-.week thead th { border-bottom: 1pt solid #000; }
-.week .band th { border-top: 1pt solid #000; }
-.week .notes td { text-align: start; }
-.plain { font-weight: normal; }
-.entry { margin-top: 3pt; clear: left; }
-.entry > b { float: left; width: 90pt; }
-.entry > div, .entry > ol { margin-left: 90pt; }
-.passage { white-space: pre-wrap; text-align: left; }
-.chain { border-top: 0.5pt solid #777; margin-top: 7pt; break-inside: avoid; }
-.legend p { margin: 1pt 0; }
-@media screen {
-  body { max-width: 800px; margin: 0 auto; padding: 16px; font-size: 13px; line-height: 1.35; }
-  
-  .days { content-visibility: auto; contain-intrinsic-size: auto 900px; }
+@supports not (-webkit-hyphens: none) {
+  @page { margin: ${PAGE.margin}pt;
+    @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 9pt Roboto, Arial, sans-serif; color: #555; } }
 }
-@media screen and (max-width: 560px) {
-  body { padding: 12px; }
-  .highlights { display: block; }
-  .entry > b { float: none; }
-  .entry > div, .entry > ol { margin-left: 0; }
-  .comparison { display: block; font-size: 12px; margin-bottom: 12px; }
-  .comparison thead, .comparison tbody { display: block; }
-  .comparison tr { display: grid; grid-template-columns: 3fr 4fr 4fr 68px; border-bottom: 1px solid #999; }
-  .comparison tbody tr { grid-auto-flow: column; grid-template-rows: auto 1fr; }
-  .comparison tbody th, .comparison td:last-child { grid-row: span 2; }
-  .comparison td, .comparison th, .comparison thead th { border: 0; }
-  .week { font-size: 11px; }
-  .week td, .week thead th { padding: 2px 0; }
-  
+* { box-sizing: border-box; margin: 0; }
+html { -webkit-text-size-adjust: 100%; text-size-adjust: 100%; }
+body { color: #000; background: #fff; overflow-wrap: anywhere; word-wrap: break-word;
+  font: 9pt/${LINE}px -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }
+small { font-size: inherit; font-weight: normal; }
+.quiet, td small, thead small, .legend { color: #555; }
+.whole, tr { break-inside: avoid; page-break-inside: avoid; }
+.dates { white-space: nowrap; }
+
+header { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; column-gap: 12px;
+  border-bottom: 2px solid #000; padding-bottom: 3px; margin-bottom: 4px; }
+h1 { font-size: 14pt; line-height: 20px; }
+h1 small { font-size: 10.5pt; line-height: 16px; font-weight: bold; margin-left: 6px; }
+h2 { font-size: 10.5pt; line-height: 16px; padding: 14px 0 2px; }
+h2 small { margin-left: 4px; }
+h3 { font-size: inherit; padding-top: 4px; margin-top: 6px; border-top: 1px solid #000; }
+
+.labelled { display: flex; padding-top: 2px; }
+.labelled > b { flex: none; width: 46px; }
+.labelled > div, .labelled > ol { flex: 1; min-width: 0; }
+.topic .labelled > b { width: 88px; }
+.chain .labelled > b { width: 122px; }
+.passage { white-space: pre-wrap; }
+ol { padding-left: 26px; }
+.daily, .remark, .legend, .crowded, table + .topic { margin-top: 3px; }
+
+.earlier { border: 1.5px solid #000; border-radius: 3px; padding: 2px 5px; margin-top: 5px; }
+.headline { display: flex; column-gap: 16px; margin-top: 5px; }
+.headline section { flex: 1; min-width: 0; }
+.headline h2 { font-size: inherit; line-height: inherit; padding: 0; }
+dl { display: grid; grid-template-columns: fit-content(50%) 1fr; column-gap: 8px; }
+
+table { width: 100%; border-collapse: collapse; table-layout: fixed; margin-top: 4px; }
+th, td { padding: 0; border-bottom: 1px solid #ccc; text-align: center; font-weight: normal; }
+tbody th { text-align: left; padding-right: 4px; }
+thead th, thead td { font-weight: bold; vertical-align: top; border-bottom-color: #000; }
+thead small { display: block; }
+.band th, .notes th, .cards th { font-weight: bold; }
+tbody:last-child tr:last-child > * { border-bottom-color: #000; }
+.figure { text-align: right; }
+.figure:nth-last-child(3), .all { border-left: 1px solid #000; }
+.all { text-align: center; }
+.flagged { display: inline-block; line-height: 12px; padding: 0 3px; border: 1px solid #000; border-radius: 8px;
+  vertical-align: top; white-space: nowrap; word-spacing: -1.5px; }
+td.marks { padding-right: 4px; }
+th.marks { vertical-align: bottom; text-align: left; padding-right: 4px; }
+th.marks div { display: flex; white-space: nowrap; }
+.marks svg { display: block; width: 100%; }
+.legend svg { vertical-align: top; }
+.soft { fill: #777; }
+.outline { fill: none; stroke: #000; stroke-width: 0.9; }
+.weeks { stroke: #ccc; }
+
+@media screen {
+  body { max-width: 750px; margin: 0 auto; padding: 16px; line-height: 18px; }
+  .flagged { line-height: 16px; border-radius: 9px; }
+  .later { content-visibility: auto; contain-intrinsic-size: auto 900px; }
+}
+@media screen and (max-width: 660px) {
+  body { padding: 12px 8px; font-size: 14px; line-height: 20px; }
+  h1 small, h2 small { display: block; margin: 2px 0; }
+  h2 { font-size: 16px; padding-top: 24px; }
+  .headline, .topic .labelled, .chain .labelled { display: block; }
+  .headline section, .earlier, .daily, .remark, .legend, table { margin-top: 12px; }
+  .labelled > b { width: 56px; }
+  table, thead, tbody { display: block; }
+  table { width: auto !important; font-size: 13px; line-height: 18px; }
+  colgroup, .notes .all { display: none; }
+  tr { display: flex; flex-wrap: wrap; border-bottom: 1px solid #ccc; padding: 3px 0; }
+  thead tr { position: relative; border-bottom-color: #000; }
+  th, td, .figure:nth-last-child(3), .all { border: 0; }
+  tr > * { order: 1; flex: 1 1 14%; font-size: 12px; white-space: nowrap; }
+  tr > :first-child { order: 0; flex: 1 1 100%; font-size: inherit; white-space: normal; }
+  .card tr > :first-child { flex-basis: calc(100% - 168px); }
+  tr > .figure { order: 0; flex: none; width: 56px; white-space: normal; }
+  tr > .all { width: 168px; text-align: right; }
+  .card .notes > :first-child, tr > .marks { flex-basis: 100%; }
+  td.marks, th.marks { padding: 0; }
+  .band { padding-top: 12px; }
+  .flagged { padding: 0 2px; white-space: normal; }
 }
 </style>`;

@@ -2,7 +2,7 @@
 export interface Markup {
   readonly source: string;
 }
-type Content = Markup | string | number | false | null | Content[];
+export type Content = Markup | string | number | false | null | Content[];
 
 const ESCAPES: Record<string, string> = {
   '&': '&amp;',
@@ -29,7 +29,17 @@ export function typed(text: string): Markup {
   return html`<bdi>${text}</bdi>`;
 }
 
-/** Text in full, with its line breaks. */
+export function paragraphsIn(text: string): string[] {
+  return text.split(/[\n\r\u2028\u2029]/).filter((line) => line.trim() !== '');
+}
+
+/** Text in full, each paragraph in its own direction. Blank lines are not worth the paper. */
 export function passage(text: string): Markup {
-  return html`<div class="passage" dir="auto">${text}</div>`;
+  const paragraphs = paragraphsIn(text).map((paragraph) => html`<p dir="auto">${paragraph}</p>`);
+  return html`<div class="passage">${paragraphs}</div>`;
+}
+
+/** Text in full beside its label. */
+export function labelled(label: Content, content: Markup): Markup {
+  return html`<div class="labelled"><b>${label}</b>${content}</div>`;
 }

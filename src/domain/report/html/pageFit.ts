@@ -1,39 +1,48 @@
-/** In points. Text is laid out for what Letter and A4 share: A4's width and Letter's height. */
+import { sumOf } from '../../../lib/lists';
+import { paragraphsIn } from './markup';
+
+/** In points. */
 export const PAGE = { width: 612, height: 792, margin: 36 };
-const TEXT_WIDTH = 595 - 2 * PAGE.margin;
-const TEXT_SIZE = 9;
-const CELL_PADDING = 7;
-const LINE_HEIGHT = 11.5;
-const ROW_PADDING = 2.5;
-/** Leaves room for a table's title and header, and for fonts wider than the estimate. */
-const BODY_HEIGHT = 620;
-
-const WIDE_CHARACTERS = /[^ -~]|[MWmw@%]/g;
-const NARROW_CHARACTERS = /[.()fil]/g;
-
-/** A generous estimate of the lines that `text` needs in a column of this share of the page. */
-export function linesNeeded(text: string, columnShare: number): number {
-  const wide = text.match(WIDE_CHARACTERS)?.length ?? 0;
-  const narrow = text.match(NARROW_CHARACTERS)?.length ?? 0;
-  const width = (wide + narrow * 0.35 + (text.length - wide - narrow) * 0.6) * TEXT_SIZE;
-  return Math.max(1, Math.ceil(width / (TEXT_WIDTH * columnShare - CELL_PADDING)));
-}
 
 /**
- * WebKit does not repeat a table's header on a new page, so rows are dealt into tables that each
- * fit on one page and carry their own header.
+ * In CSS pixels, the most that every page can hold. WebKit prints a pixel larger than Chromium
+ * does, so this is its A4 page's width and its Letter page's height.
  */
-export function pageSizedGroups<Row>(rows: Row[], linesOf: (row: Row) => number): Row[][] {
-  const groups: Row[][] = [[]];
+export const SHEET = { width: 654, height: 900 };
+export const LINE = 14;
+
+const NARROW = new Set(" !'(),-./:;I[]fijlrt|");
+const WIDE = new Set('%@MWmw');
+
+/** At 9 pt, a tenth more than Arial needs, which covers San Francisco, Roboto and bold type. */
+function characterWidth(character: string): number {
+  if (NARROW.has(character)) return 3.8;
+  if (WIDE.has(character)) return 12;
+  if (character >= '\u0800') return 14;
+  return character <= '9' || (character >= 'a' && character <= 'z') ? 7.2 : 9;
+}
+
+export function textWidth(text: string): number {
+  let width = 0;
+  for (const character of text) width += characterWidth(character);
+  return width;
+}
+
+/** A generous estimate of the height that one paragraph takes in a column. */
+export function textHeight(text: string, columnWidth: number): number {
+  if (text.length * LINE <= columnWidth) return LINE;
+  let lines = 1;
   let used = 0;
-  for (const row of rows) {
-    const height = linesOf(row) * LINE_HEIGHT + ROW_PADDING;
-    if (used > 0 && used + height > BODY_HEIGHT) {
-      groups.push([]);
-      used = 0;
-    }
-    groups[groups.length - 1]!.push(row);
-    used += height;
+  for (const word of text.split(' ')) {
+    const width = textWidth(word);
+    if (used > 0 && used + width > columnWidth) [lines, used] = [lines + 1, 0];
+    used += width;
+    for (; used > columnWidth; used -= columnWidth) lines += 1;
+    used += characterWidth(' ');
   }
-  return groups;
+  return lines * LINE;
+}
+
+export function passageHeight(text: string, columnWidth: number): number {
+  return sumOf(paragraphsIn(text).map((paragraph) => textHeight(paragraph, columnWidth)));
 }

@@ -1,0 +1,18 @@
+import Svg, { Path } from 'react-native-svg';
+
+export interface PathsProps {
+  width: number;
+  height: number;
+  paths: { d: string; fill: string; fillOpacity?: number; stroke?: string }[];
+}
+
+/** Shapes for the eye only. */
+export function Paths({ width, height, paths }: PathsProps) {
+  return (
+    <Svg aria-hidden width={width} height={height}>
+      {paths.map((path, index) => (
+        <Path key={index} {...path} />
+      ))}
+    </Svg>
+  );
+}

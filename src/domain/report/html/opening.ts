@@ -1,0 +1,123 @@
+import { sumOf } from '../../../lib/lists';
+import type { EarlierDays, Emphasis, Headline, HeadlineLine, Report } from '../../../types/report';
+import { html, typed, type Markup } from './markup';
+import { LINE, SHEET, textHeight, textWidth } from './pageFit';
+
+/** A piece of the page with a generous estimate of its height. */
+export interface Block {
+  markup: Markup | false;
+  height: number;
+}
+
+const NOTHING: Block = { markup: false, height: 0 };
+const LISTS = [
+  { key: 'behaviors', title: 'Behaviors' },
+  { key: 'urges', title: 'Highest urges' },
+] as const;
+const EARLIER = 'Earlier in the last week';
+const GAP = 6;
+const BOX_PADDING = 14;
+const COLUMN = SHEET.width / 2 - 8;
+const NAME_WIDTH_MAX = COLUMN / 2;
+
+/** What stays on page one as a headline of very many items is cut down to fit. */
+const KEPT_WHEN_CROWDED: Emphasis[][] = [
+  ['flagged', 'plain', 'quiet'],
+  ['flagged', 'plain'],
+  ['flagged'],
+];
+
+function emphasized({ emphasis }: HeadlineLine, content: Markup): Markup {
+  return emphasis === 'flagged'
+    ? html`<b>${content}</b>`
+    : html`<span class="${emphasis}">${content}</span>`;
+}
+
+function inColumns(headline: Headline): Block {
+  const columns = LISTS.filter(({ key }) => headline[key].length > 0).map(({ key, title }) => {
+    const lines = headline[key];
+    const nameWidth = Math.min(
+      NAME_WIDTH_MAX,
+      Math.max(...lines.map((line) => textWidth(line.title))) + 8,
+    );
+    const heights = lines.map((line) =>
+      Math.max(textHeight(line.title, nameWidth - 7), textHeight(line.text, COLUMN - nameWidth)),
+    );
+    const items = lines.map(
+      (line) => html`<dt>${typed(line.title)}</dt><dd>${emphasized(line, html`${line.text}`)}</dd>`,
+    );
+    return {
+      markup: html`<section><h2>${title}</h2><dl>${items}</dl></section>`,
+      height: LINE + sumOf(heights),
+    };
+  });
+  if (columns.length === 0) return NOTHING;
+  return {
+    markup: html`<div class="headline">${columns.map((column) => column.markup)}</div>`,
+    height: GAP + Math.max(...columns.map((column) => column.height)),
+  };
+}
+
+/** The lines run together in one paragraph for each list, which takes far less room. */
+function runIn(
+  headline: Headline,
+  kept: (line: HeadlineLine) => boolean,
+  heading: string,
+  style: string,
+): Block {
+  const lists = LISTS.map(({ key, title }) => ({
+    title,
+    lines: headline[key].filter(kept),
+  })).filter(({ lines }) => lines.length > 0);
+  if (lists.length === 0) return NOTHING;
+  const paragraphs = lists.map(({ title, lines }, index) => {
+    const lead = index === 0 && heading !== '' ? `${heading}. ` : '';
+    const words = `${lead}${title}: ${lines.map((line) => `${line.title}: ${line.text}`).join('; ')}.`;
+    const items = lines.map(
+      (line, place) =>
+        html`${place > 0 && '; '}${emphasized(line, html`${typed(line.title)} ${line.text}`)}`,
+    );
+    return {
+      markup: html`<p>${lead !== '' && html`<b>${lead}</b>`}${title}: ${items}.</p>`,
+      height: textHeight(words, SHEET.width - BOX_PADDING),
+    };
+  });
+  return {
+    markup: html`<div class="${style}">${paragraphs.map((paragraph) => paragraph.markup)}</div>`,
+    height: BOX_PADDING + sumOf(paragraphs.map((paragraph) => paragraph.height)),
+  };
+}
+
+function earlierBox(earlier: EarlierDays | null, kept: (line: HeadlineLine) => boolean): Block {
+  return earlier ? runIn(earlier, kept, `${EARLIER}, ${earlier.dates}`, 'earlier') : NOTHING;
+}
+
+function joined(...blocks: Block[]): Block {
+  return {
+    markup: html`${blocks.map((block) => block.markup)}`,
+    height: sumOf(blocks.map((block) => block.height)),
+  };
+}
+
+/**
+ * The earlier days and the headline, within `room`. Lines that cannot fit are the least pressing
+ * ones, and are handed back to stand after the table.
+ */
+export function openingOf(
+  { earlier, headline }: Report,
+  room: number,
+): Block & { rest: Markup | false } {
+  const whole = joined(
+    earlierBox(earlier, () => true),
+    inColumns(headline),
+  );
+  if (whole.height <= room) return { ...whole, rest: false };
+
+  const part = (kept: (line: HeadlineLine) => boolean, heading: string) =>
+    joined(earlierBox(earlier, kept), runIn(headline, kept, heading, 'crowded'));
+  const choices = KEPT_WHEN_CROWDED.map((kept) => ({
+    ...part((line) => kept.includes(line.emphasis), earlier ? 'This period' : ''),
+    rest: part((line) => !kept.includes(line.emphasis), 'Also in this period').markup,
+  }));
+  return choices.find((choice) => choice.height <= room) ?? choices.at(-1)!;
+}
