@@ -18,7 +18,11 @@ export function EditorSaveBar<Form, Stored>({
     useShallow(({ open: { [formKey]: editing }, save, discard }) => ({
       isDirty: editing?.isDirty ?? false,
       isSaved:
-        editing !== undefined && editing.wasSaved && !editing.isDirty && editing.savesPending === 0,
+        editing !== undefined &&
+        editing.wasSaved &&
+        !editing.isDirty &&
+        editing.savesPending === 0 &&
+        !editing.failure,
       failure: editing?.failure ?? null,
       save,
       discard,

@@ -112,6 +112,11 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
               isTouched: !!unsaved,
               ...atRest,
             });
+            // Left there, a row that changes nothing would name the form as unsaved at every launch.
+            if (unsaved && !get().open[key]?.isDirty) {
+              revert(key);
+              void storeUnsaved(key);
+            }
           }),
         );
         set(({ loadFailures }) => ({ loadFailures: { ...loadFailures, [key]: failure } }));

@@ -98,7 +98,7 @@ export function AnswerRow(props: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   wide: { flexGrow: 1, flexBasis: '69%', minWidth: 210 },
-  narrow: { flexGrow: 1, flexBasis: '56%', minWidth: 184 },
+  narrow: { flexGrow: 1, flexBasis: '52%', minWidth: 184 },
   whole: { width: '100%' },
   problem: { width: '100%', paddingVertical: space.sm },
 });

@@ -36,7 +36,7 @@ export function CardHeader({ date, today, earliest, onChangeDate, onBack, onCris
           aria-level={1}
           variant="sheetTitle"
           color={date === today ? 'text' : 'amber'}
-          maxFontSizeMultiplier={1.6}
+          style={styles.title}
         >
           {cardTitle(date, today)}
         </AppText>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   header: { flex: 1, flexDirection: 'row', alignItems: 'center', marginHorizontal: -3 },
   back: { marginLeft: -space.md },
   date: { flexShrink: 1, minHeight: TOUCH_SIZE, justifyContent: 'center', paddingRight: 22 },
+  title: { fontSize: 18, lineHeight: 22 },
   picker: { position: 'absolute', inset: 0, alignItems: 'flex-end' },
-  crisis: { flexShrink: 1, marginLeft: 'auto' },
+  crisis: { flexShrink: 1, marginLeft: 'auto', paddingLeft: space.xs },
 });

@@ -5,12 +5,12 @@ import { CardLink } from './CardLink';
 
 interface Props {
   text: string;
-  links: { title: string; spokenName?: string; onPress: () => void }[];
+  links?: { title: string; spokenName?: string; onPress: () => void }[];
   isWarning?: boolean;
 }
 
 /** One line above the card: a few words, and where they lead. */
-export function CardHint({ text, links, isWarning }: Props) {
+export function CardHint({ text, links = [], isWarning }: Props) {
   return (
     <View style={[styles.hint, isWarning && styles.warning]}>
       <AppText color={isWarning ? 'amber' : 'secondary'} style={styles.text}>
@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   warning: { borderRadius: radius.button, backgroundColor: colors.amberShade },
-  text: { flexGrow: 1 },
+  text: { flexGrow: 1, paddingVertical: space.sm },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { TOUCH_SIZE } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
@@ -8,17 +9,15 @@ interface Props {
   spokenName?: string;
   /** Given when it folds something. */
   isExpanded?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
-/** The link at the end of a header or a hint. Its width is steady, so a new title moves nothing. */
-export function CardLink({ title, spokenName, isExpanded, disabled, onPress }: Props) {
+/** A link that is small enough to share a line with a header or a hint. */
+export function CardLink({ title, spokenName, isExpanded, onPress }: Props) {
   return (
     <Tap
       aria-label={spokenName ?? title}
       aria-expanded={isExpanded}
-      disabled={disabled}
       onPress={onPress}
       style={styles.action}
     >
@@ -34,7 +33,7 @@ export function CardLink({ title, spokenName, isExpanded, disabled, onPress }: P
 
 const styles = StyleSheet.create({
   action: {
-    minWidth: 76,
+    minWidth: TOUCH_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type ColorName } from '../../lib/theme';
+import { space, TOUCH_SIZE, type ColorName } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Heading } from '../ui/Heading';
 import { panelStyles } from '../ui/Panel';
@@ -27,7 +27,7 @@ export function CardPanel({ title, prompt, color, action, children }: Props) {
             </AppText>
           )}
         </View>
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       {children}
     </View>
@@ -38,5 +38,7 @@ const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: space.sm, gap: space.xs },
   headerOnly: { paddingBottom: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  // Its room is kept, so that an action that changes or goes moves nothing.
+  action: { minWidth: 76, maxWidth: '100%', minHeight: TOUCH_SIZE, marginLeft: 'auto' },
   words: { flexGrow: 1, flexBasis: 190, paddingVertical: 6, gap: 2 },
 });

@@ -8,13 +8,13 @@ import { kindColors, space } from '../../lib/theme';
 import type { StoredCard } from '../../types/card';
 import { ITEM_KINDS, type Entry, type Item, type ItemKind } from '../../types/diary';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Heading } from '../ui/Heading';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Paragraphs } from '../ui/Paragraphs';
 import { MARKS } from '../ui/StatusBadge';
+import { CardLink } from './CardLink';
 
 interface Props {
   card: StoredCard;
@@ -38,8 +38,8 @@ function EntryRow({ entry }: { entry: Entry }) {
       <AppText>{label}</AppText>
       <AppText
         variant={standsOut ? 'row' : 'body'}
-        color={standsOut ? 'text' : 'faint'}
-        style={styles.answer}
+        color={standsOut ? 'text' : 'secondary'}
+        style={[styles.answer, !isAnswered(entry) && styles.blank]}
       >
         {words}
       </AppText>
@@ -61,22 +61,20 @@ export function StoredCardView({ card, isToday, items, onStartChain }: Props) {
     return (
       <View key={kind} style={layout.tight}>
         <Heading color={kindColors[kind]}>{KIND_WORDS[kind].title}</Heading>
-        <View role="list">
+        <View role="list" collapsable={false}>
           {rows.map((entry) => (
             <EntryRow key={entry.itemId} entry={entry} />
           ))}
         </View>
         {actedOn.length > 0 && (
-          <View>
+          <View style={styles.chains}>
+            <AppText color="secondary">Start a chain:</AppText>
             {actedOn.map(({ itemId, labelSnapshot }) => (
-              <Button
+              <CardLink
                 key={itemId}
-                look="link"
-                icon="link"
-                title={actedOn.length > 1 ? `Start a chain: ${labelSnapshot}` : 'Start a chain'}
+                title={labelSnapshot}
                 spokenName={`Start a chain: ${labelSnapshot}`}
                 onPress={() => onStartChain(itemId)}
-                style={layout.start}
               />
             ))}
           </View>
@@ -113,6 +111,8 @@ export function StoredCardView({ card, isToday, items, onStartChain }: Props) {
 
 const styles = StyleSheet.create({
   sections: { gap: space.lg },
+  chains: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  blank: { fontStyle: 'italic' },
   row: { paddingVertical: 3 },
   answer: { marginLeft: 'auto' },
 });

@@ -15,8 +15,6 @@ interface Props {
   onOpen: (date: Day) => void;
 }
 
-const MARK_SIZE = 14;
-
 /** A day's name is its date alone. Its status is its description. */
 export function WeekStrip({ days, shown, onOpen }: Props) {
   const id = useId();
@@ -37,15 +35,18 @@ export function WeekStrip({ days, shown, onOpen }: Props) {
             style={[styles.day, isShown && styles.shown]}
           >
             <AppText variant="caption" color={isShown ? 'text' : 'secondary'}>
-              {shortWeekday(date)} {dayNumber(date)}
+              {shortWeekday(date)}
             </AppText>
-            {mark ? (
-              <View id={id + date} role="img" aria-label={mark.word}>
-                <Icon name={mark.icon} color={mark.color} size={MARK_SIZE} />
-              </View>
-            ) : (
-              <View style={styles.noMark} />
-            )}
+            <View style={styles.numberAndMark}>
+              <AppText variant="item" color={isShown ? 'text' : 'secondary'}>
+                {dayNumber(date)}
+              </AppText>
+              {mark && (
+                <View id={id + date} role="img" aria-label={mark.word}>
+                  <Icon name={mark.icon} color={mark.color} size={13} />
+                </View>
+              )}
+            </View>
           </Tap>
         );
       })}
@@ -59,12 +60,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '14.2%',
     alignItems: 'center',
-    gap: 2,
-    paddingVertical: 6,
+    padding: 3,
     borderWidth: 1,
     borderColor: colors.page,
     borderRadius: radius.button,
   },
   shown: { backgroundColor: colors.card, borderColor: colors.accent },
-  noMark: { height: MARK_SIZE },
+  numberAndMark: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

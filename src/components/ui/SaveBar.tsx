@@ -24,7 +24,7 @@ interface Props {
 function SmallLink({ title, onPress }: { title: string; onPress: () => void }) {
   return (
     <Tap aria-label={title} onPress={onPress} style={styles.link}>
-      <AppText variant="small" color="accent" style={styles.linkTitle}>
+      <AppText variant="caption" color="accent" style={styles.linkTitle}>
         {title}
       </AppText>
     </Tap>
@@ -49,7 +49,7 @@ export function SaveBar(props: Props) {
       <View style={styles.state}>
         <AppText
           role="status"
-          variant="small"
+          variant="caption"
           color={isDirty ? 'amber' : isSaved ? 'accent' : 'secondary'}
           style={styles.words}
         >
@@ -89,15 +89,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     minHeight: TOUCH_SIZE,
-    marginTop: -space.md,
-    marginBottom: -space.sm,
-    marginHorizontal: -space.md,
-    paddingLeft: 9,
+    marginTop: -space.sm,
+    marginBottom: -space.xs,
   },
-  words: { flexGrow: 1, fontSize: 12 },
-  link: { minWidth: TOUCH_SIZE, paddingLeft: space.sm, paddingRight: 9 },
+  words: { flexGrow: 1 },
+  link: { minWidth: TOUCH_SIZE, paddingLeft: space.sm, alignItems: 'flex-end' },
   linkTitle: { fontWeight: '600' },
-  buttons: { flexDirection: 'row', gap: space.sm, marginHorizontal: -space.md },
+  buttons: { flexDirection: 'row', gap: space.sm },
   draft: { flex: 1 },
-  complete: { minWidth: '49%' },
+  complete: { minWidth: '48.5%' },
 });

@@ -45,7 +45,7 @@ export function cardTitle(date: Day, today: Day): string {
 export function wordOtherDay(date: Day, today: Day): string {
   const daysAgo = rangeLength({ start: date, end: today }) - 1;
   if (daysAgo < 0) return 'A card dated after today';
-  return daysAgo === 1 ? 'Yesterday’s card' : `The card of ${daysAgo} days ago`;
+  return daysAgo === 1 ? 'Yesterday’s card' : `Card from ${daysAgo} days ago`;
 }
 
 /** The small line under an item's name in the editor. */

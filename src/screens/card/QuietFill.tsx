@@ -25,12 +25,12 @@ export function QuietFill({ date, kind, lines, quiet }: Props) {
     if (form && fillableIds(form, lines).length > 0) return 'fill';
     return form && undoableIds(form, lines).length > 0 ? 'undo' : null;
   });
+  if (action === null) return null;
   const title = action === 'undo' ? 'Undo' : `Rest are ${wordAnswer(kind, quiet)}`;
   return (
     <CardLink
       title={title}
       spokenName={`${title}, ${KIND_WORDS[kind].title}`}
-      disabled={action === null}
       onPress={() =>
         editCard(date, (form) =>
           action === 'undo' ? withFillUndone(form, lines) : withRestFilled(form, lines, quiet),

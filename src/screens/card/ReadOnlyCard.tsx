@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { CardHint } from '../../components/card/CardHint';
 import { StoredCardView } from '../../components/card/StoredCardView';
-import { Message } from '../../components/ui/Message';
+import { space } from '../../lib/theme';
 import { useCardStore } from '../../store/cardStore';
 import { startChain } from '../../store/chainStore';
 import { useClockStore } from '../../store/clockStore';
@@ -23,7 +25,7 @@ export function ReadOnlyCard({ card }: Props) {
 
   return (
     <>
-      {isDirty && <Message tone="note" text="This day has unsaved changes. Edit shows them." />}
+      {isDirty && <CardHint isWarning text="This day has unsaved changes. Edit shows them." />}
       <StoredCardView
         card={card}
         isToday={isToday}
@@ -31,7 +33,15 @@ export function ReadOnlyCard({ card }: Props) {
         onStartChain={(targetItemId) => openChain(startChain({ date, targetItemId }))}
       />
       <DayChains date={date} onOpen={openChain} />
-      {card.status === 'complete' && <AddToTalkAbout />}
+      {card.status === 'complete' && (
+        <View style={styles.inset}>
+          <AddToTalkAbout />
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  inset: { marginHorizontal: space.md },
+});

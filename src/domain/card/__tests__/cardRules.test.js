@@ -92,7 +92,7 @@ test('a card that is not today’s says so', () => {
   ]);
   expect([TUESDAY, SATURDAY].map((date) => wordOtherDay(date, TODAY))).toEqual([
     'Yesterday’s card',
-    'The card of 4 days ago',
+    'Card from 4 days ago',
   ]);
 });
 
