@@ -174,6 +174,21 @@ module.exports = (test) => {
     await app.dontSee('50 mg');
   });
 
+  test('a tap re-renders one row, and a save none', async (app, expect) => {
+    await app.startWith(personal, { now: '2027-01-07T17:00:00Z' });
+    const { AnswerRow } = require('../../src/components/card/AnswerRow');
+    const rows = () => app.screen.UNSAFE_getAllByType(AnswerRow).map((row) => row.props);
+    async function renderedBy(action) {
+      const before = rows();
+      await action();
+      return rows().flatMap((props, index) => (props === before[index] ? [] : props.line.label));
+    }
+    await app.field('Notes');
+    expect(await renderedBy(() => app.answer('Fear', 3))).toEqual(['Fear']);
+    expect(await renderedBy(() => app.type('Notes', 'A'))).toEqual([]);
+    expect(await renderedBy(() => app.save('Save draft'))).toEqual([]);
+  });
+
   test('a day that has left the free window opens once Pro is bought from it', async (app) => {
     await app.startWith(angerDiary({ '-13': 3 }), { now: '2027-01-07T04:59:30Z' });
     await app.tap('Choose a date');

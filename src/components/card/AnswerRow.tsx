@@ -16,7 +16,7 @@ import { CountStepper } from './CountStepper';
 import { LineName } from './LineName';
 import { NumberField } from './NumberField';
 import { Scale } from './Scale';
-import { ACTED_CELLS, MEDICATION_CELLS, RATING_CELLS, USEFULNESS_CELLS } from './scaleCells';
+import { ACTED_CELLS, MEDICATION_CELLS, RATING_CELLS } from './scaleCells';
 
 interface Props {
   line: CardLine;
@@ -32,7 +32,7 @@ function controlsFor({
   mistyped,
   onAnswer,
   onType,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const scale = { name: label, answer, color: kindColors[kind], onChoose: onAnswer };
   switch (kind) {
     case 'emotion':
@@ -60,7 +60,8 @@ function controlsFor({
         </>
       );
     case 'skill':
-      return <Scale {...scale} cells={USEFULNESS_CELLS} style={styles.whole} />;
+      // A skill is a SkillTile, not a row.
+      return null;
     case 'amount':
       return (
         <NumberField
@@ -99,6 +100,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   wide: { flexGrow: 1, flexBasis: '69%', minWidth: 210 },
   narrow: { flexGrow: 1, flexBasis: '52%', minWidth: 184 },
-  whole: { width: '100%' },
   problem: { width: '100%', paddingVertical: space.sm },
 });

@@ -16,8 +16,8 @@ interface Props {
 export function CountStepper({ label, count, mistyped, style, onType }: Props) {
   return (
     <View style={styles.line}>
-      <AppText variant="caption" color="secondary" style={styles.prompt}>
-        {count === 0 ? '0 times is saved as No' : 'How many times? Optional'}
+      <AppText variant="small" color="secondary" style={styles.prompt}>
+        {count === 0 ? '0 times is saved as No' : 'How many times?'}
       </AppText>
       <View style={[styles.stepper, style]}>
         <IconButton
@@ -32,6 +32,7 @@ export function CountStepper({ label, count, mistyped, style, onType }: Props) {
           label={label}
           number={count}
           mistyped={mistyped}
+          placeholder="optional"
           style={styles.field}
           onType={onType}
         />

@@ -9,11 +9,12 @@ interface Props {
   label: string;
   number: number | null;
   mistyped: string | undefined;
+  placeholder?: string;
   style: StyleProp<TextStyle>;
   onType: (text: string) => void;
 }
 
-export function NumberField({ rule, label, number, mistyped, style, onType }: Props) {
+export function NumberField({ rule, label, number, mistyped, placeholder, style, onType }: Props) {
   const [typed, setTyped] = useState('');
   // "7," stays as typed for as long as it still reads as the answer.
   const text = mistyped ?? (readNumber(rule, typed) === number ? typed : String(number ?? ''));
@@ -27,14 +28,19 @@ export function NumberField({ rule, label, number, mistyped, style, onType }: Pr
       keyboardAppearance="dark"
       selectTextOnFocus
       maxLength={SHORT_ENTRY_MAX}
-      placeholder="–"
+      placeholder={placeholder}
       placeholderTextColor={colors.secondary}
       value={text}
       onChangeText={(entered) => {
         setTyped(entered);
         onType(entered);
       }}
-      style={[styles.field, mistyped !== undefined && styles.refused, style]}
+      style={[
+        styles.field,
+        mistyped !== undefined && styles.refused,
+        text === '' && styles.empty,
+        style,
+      ]}
     />
   );
 }
@@ -50,5 +56,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radius.input,
   },
+  empty: { fontWeight: '400' },
   refused: { borderColor: colors.coral },
 });

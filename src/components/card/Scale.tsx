@@ -37,6 +37,8 @@ export function Scale({ name, cells, answer, color, style, onChoose }: Props) {
           role="radio"
           aria-label={`${name}, ${cell.spoken}`}
           aria-checked={cell === chosen}
+          // iOS speaks a Text's traits but not its checked state.
+          accessibilityState={{ selected: Platform.OS === 'ios' && cell === chosen }}
           suppressHighlighting
           onPress={() => onChoose(cell.answer)}
           onPressIn={() => setPressed(cell)}
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     paddingTop: PADDING,
     paddingBottom: PADDING - MARK_HEIGHT,
     textAlign: 'center',
+    fontVariant: ['tabular-nums'],
     userSelect: 'none',
     color: colors.secondary,
     backgroundColor: colors.input,

@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   check: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   words: { flexGrow: 1, flexShrink: 1, paddingLeft: space.md, paddingRight: 6, paddingVertical: 6 },
   end: { minWidth: TOUCH_SIZE, alignItems: 'center' },
-  rating: { borderLeftWidth: 1, borderColor: colors.card },
+  rating: { paddingHorizontal: space.xs, borderLeftWidth: 1, borderColor: colors.card },
 });

@@ -15,9 +15,12 @@ interface Props {
   onOpen: (date: Day) => void;
 }
 
+const MARK_SIZE = 14;
+
 /** A day's name is its date alone. Its status is its description. */
 export function WeekStrip({ days, shown, onOpen }: Props) {
   const id = useId();
+  const hasMarks = days.some((day) => day.status !== null);
   return (
     <View style={styles.strip}>
       {days.map(({ date, status }) => {
@@ -35,18 +38,15 @@ export function WeekStrip({ days, shown, onOpen }: Props) {
             style={[styles.day, isShown && styles.shown]}
           >
             <AppText variant="caption" color={isShown ? 'text' : 'secondary'}>
-              {shortWeekday(date)}
+              {shortWeekday(date)} {dayNumber(date)}
             </AppText>
-            <View style={styles.numberAndMark}>
-              <AppText variant="item" color={isShown ? 'text' : 'secondary'}>
-                {dayNumber(date)}
-              </AppText>
-              {mark && (
-                <View id={id + date} role="img" aria-label={mark.word}>
-                  <Icon name={mark.icon} color={mark.color} size={13} />
-                </View>
-              )}
-            </View>
+            {mark ? (
+              <View id={id + date} role="img" aria-label={mark.word}>
+                <Icon name={mark.icon} color={mark.color} size={MARK_SIZE} />
+              </View>
+            ) : (
+              hasMarks && <View style={styles.noMark} />
+            )}
           </Tap>
         );
       })}
@@ -60,11 +60,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '14.2%',
     alignItems: 'center',
-    padding: 3,
+    gap: 2,
+    paddingVertical: 5,
+    paddingHorizontal: 1,
     borderWidth: 1,
     borderColor: colors.page,
     borderRadius: radius.button,
   },
   shown: { backgroundColor: colors.card, borderColor: colors.accent },
-  numberAndMark: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  noMark: { height: MARK_SIZE },
 });

@@ -5,7 +5,8 @@ import { ITEM_KINDS, type Day, type DayStatus, type Entry, type ItemKind } from 
 import { isAnswered } from './answerRules';
 import { RATING_SCALE, wordScale } from './answerWording';
 
-const RATING_PROMPT = `At its highest: ${wordScale(RATING_SCALE)}`;
+// A number stays on one line with its meaning.
+const RATING_PROMPT = `At its highest: ${wordScale(RATING_SCALE).replace(/(\d) /g, '$1\u00A0')}`;
 
 export const SECTION_PROMPTS: Record<ItemKind, string> = {
   emotion: RATING_PROMPT,

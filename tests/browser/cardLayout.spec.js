@@ -1,0 +1,108 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+const { expect } = require('@playwright/test');
+const personal = require('../fixtures/personal-card.json');
+const { test } = require('../support/browserTest');
+const { makeItem } = require('../support/diaries');
+
+const THURSDAY = '2027-01-07T17:00:00Z';
+
+/** The card's whole length, and how much of the screen the fixed bars leave to it. */
+function measureScroller(inside) {
+  let scroller = inside;
+  while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+  return { length: scroller.scrollHeight, room: scroller.clientHeight };
+}
+
+const measure = (app) => app.control('heading', 'Notes').evaluate(measureScroller);
+
+/** Doubles the text as a phone's largest setting does, and lists the words that then break or spill. */
+function brokenWordsAtDoubleSize() {
+  const texts = [...document.querySelectorAll('#root [dir=auto]')].filter(
+    (text) => !text.closest('[role=tablist], [aria-hidden=true]'),
+  );
+  for (const text of texts.filter(({ style }) => !style.fontSize)) {
+    const double = (size) => size.replace(/[\d.]+/, (px) => px * 2);
+    const { fontSize, lineHeight } = getComputedStyle(text);
+    Object.assign(text.style, { fontSize: double(fontSize), lineHeight: double(lineHeight) });
+  }
+  const nodes = texts.flatMap((text) => [...text.childNodes]).filter((node) => node.data);
+  return nodes.flatMap((node) =>
+    [...node.data.matchAll(/[^\s-]+/g)].flatMap(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const { left, right } = range.getBoundingClientRect();
+      const box = node.parentElement.getBoundingClientRect();
+      const spills =
+        left < Math.max(0, box.left - 1) || right > Math.min(innerWidth, box.right + 1);
+      return range.getClientRects().length > 1 || spills ? word : [];
+    }),
+  );
+}
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('the starter card is at most 1,300 px, and its first answer moves nothing', async ({
+  app,
+}) => {
+  await app.firstRun();
+  await app.find('button', 'Fit it to my card');
+  const untouched = await measure(app);
+  expect(untouched.length).toBeLessThanOrEqual(1300);
+  await app.answer('Anger', 3);
+  await app.see('Unsaved changes');
+  expect(await measure(app)).toEqual(untouched);
+  await app.tap('Fit it to my card');
+  await app.find('button', 'Add emotion');
+});
+
+test('the personal card’s hard day is at most 1,850 px, with cells a thumb can hit', async ({
+  app,
+  page,
+}) => {
+  const axeFinds = async () =>
+    (await new AxeBuilder({ page }).analyze()).violations.map(({ id }) => id);
+  await app.startWith(personal, { now: THURSDAY });
+  await app.openDay('2027-01-02');
+  await app.expectStored('Drinking', 'Yes, 7 times');
+  expect(await axeFinds()).toEqual([]);
+  await app.edit();
+  expect((await measure(app)).length).toBeLessThanOrEqual(1850);
+
+  await app.tap(/^Rate STOP/);
+  await app.find('radiogroup', 'STOP');
+  const small = await page
+    .getByRole('radio')
+    .evaluateAll((cells) =>
+      cells
+        .filter((cell) => cell.offsetWidth < 40 || cell.offsetHeight < 44)
+        .map((cell) => cell.ariaLabel),
+    );
+  expect(small).toEqual([]);
+  expect(await axeFinds()).toEqual([]);
+});
+
+test('at 320 px with 200% text no word breaks, and the bars leave over half the screen', async ({
+  app,
+  page,
+}) => {
+  const added = [
+    makeItem({ label: 'Overwhelmed, unable to start anything', sortOrder: 9 }),
+    makeItem({ kind: 'amount', label: 'Sleep (hours)' }),
+  ];
+  async function check() {
+    expect(await page.evaluate(brokenWordsAtDoubleSize)).toEqual([]);
+    expect((await measure(app)).room).toBeGreaterThan(568 / 2);
+  }
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.startWith({ ...personal, items: [...personal.items, ...added] }, { now: THURSDAY });
+  await app.answer('Drinking', 'Yes');
+  await app.tap('TIPP', 'checkbox');
+  await check();
+  await app.tap('All skills');
+  await app.tap('Nonjudgmentally', 'checkbox');
+  await check();
+  await app.openDay('2027-01-02');
+  await app.find('button', 'Edit');
+  await check();
+});
