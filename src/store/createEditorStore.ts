@@ -54,7 +54,12 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
     }
 
     function revert(key: string) {
-      update(key, ({ baseline }) => ({ form: baseline, isTouched: false, failure: null }));
+      update(key, ({ baseline }) => ({
+        form: baseline,
+        isTouched: false,
+        wasSaved: false,
+        failure: null,
+      }));
     }
 
     /** Writes the form as it is when its turn comes, so fast typing queues one write, not hundreds. */
@@ -162,7 +167,7 @@ export function createEditorStore<S extends Subject, Stored>(rules: EditorRules<
 
       leave(key) {
         const editing = get().open[key];
-        if (editing?.isTouched && !editing.isDirty) revert(key);
+        if (editing && !editing.isDirty && editing.savesPending === 0) revert(key);
       },
 
       async remove(key) {

@@ -24,7 +24,7 @@ export interface EditorState<Form, Stored> {
   edit: (key: string, change: (form: Form) => Form) => void;
   save: (key: string, status: SaveStatus) => Promise<void>;
   discard: (key: string) => Promise<void>;
-  /** Ends an edit that changed nothing. One with changes stays as it is. */
+  /** Puts a form with no changes back at rest, as when it was opened. One with changes stays. */
   leave: (key: string) => void;
   /** Resolves to whether it was deleted. */
   remove: (key: string) => Promise<boolean>;

@@ -3,7 +3,7 @@ import { SKILL_SECTIONS } from '../../types/diary';
 import { moduleTitle } from '../items/itemWording';
 
 export const RECENT_SKILL_DAYS = 14;
-const RECENT_SKILLS_MAX = 6;
+const RECENT_SKILLS_MAX = 8;
 /** Shown until some skill has been used, so that the section never starts empty. */
 const FIRST_SKILLS = ['Wise Mind', 'STOP', 'TIPP'];
 

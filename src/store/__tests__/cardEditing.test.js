@@ -101,6 +101,15 @@ test('a Discard that cannot be written says so and keeps the changes, and a seco
   expect(editing()).toMatchObject({ isDirty: false, form: { note: 'Stored' } });
 });
 
+test('unsaved work that changes nothing is not named again', async () => {
+  const form = JSON.stringify(editing().form);
+  device.query("INSERT INTO unsaved_work VALUES ('card', ?, ?)", [TODAY, form]);
+  await restart();
+  await app.idle();
+  expect(editing().isTouched).toBe(false);
+  expect(device.query('SELECT key FROM unsaved_work')).toEqual([]);
+});
+
 test('a failed delete names its card, and never stands beside "Saved"', async () => {
   await app.card.save(TODAY, 'complete');
   failNext(/DELETE FROM day_cards/);

@@ -10,13 +10,26 @@ const today = '2027-01-06';
 const lines = cardLines({ date: today, today, items, stored: null, touchedIds: [] });
 const atHand = (recent, onCard) => skillsAtHand(lines, recent, onCard).map((line) => line.label);
 
-test('the six most used skills and those on the card show, in the card’s order', () => {
-  const recent = ['archived', 'GIVE', 'TIPP', 'Observe', 'FAST', 'STOP', 'PLEASE', 'Describe'];
+test('the eight most used skills and those on the card show, in the card’s order', () => {
+  const recent = [
+    'archived',
+    'GIVE',
+    'TIPP',
+    'Observe',
+    'FAST',
+    'STOP',
+    'PLEASE',
+    'ACCEPTS',
+    'IMPROVE',
+    'Describe',
+  ];
   expect(atHand(recent, ['Wise Mind'])).toEqual([
     'Wise Mind',
     'Observe',
     'STOP',
     'TIPP',
+    'ACCEPTS',
+    'IMPROVE',
     'PLEASE',
     'GIVE',
     'FAST',
