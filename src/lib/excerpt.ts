@@ -11,6 +11,8 @@ export function excerptOf(text: string, length: number): string {
   const shown = paragraphs.slice(0, PARAGRAPHS_SHOWN).join('\n');
   // One character past the length shows whether the last word is whole.
   const characters = Array.from(shown.slice(0, 2 * length + 2)).slice(0, length + 1);
-  if (characters.length > length) return `${characters.join('').replace(LAST_WORD, '')}…`;
-  return paragraphs.length > PARAGRAPHS_SHOWN ? `${shown} …` : shown;
+  const isTooLong = characters.length > length;
+  if (!isTooLong && paragraphs.length <= PARAGRAPHS_SHOWN) return shown;
+  const kept = isTooLong ? characters.join('').replace(LAST_WORD, '') : shown;
+  return `${kept.replace(/[.,;:…]+$/, '')}…`;
 }

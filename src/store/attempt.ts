@@ -12,6 +12,7 @@ const FAILURE_WORDS: Record<ErrorCode, string> = {
   keepUnsaved: 'Your unsaved changes could not be stored. Save before you close the app.',
   discard: 'The changes could not be discarded. They are still here.',
   delete: 'Could not delete. Nothing was changed.',
+  changeItem: 'The change could not be saved to this device.',
   print: 'The report could not be printed.',
   share: 'The PDF could not be shared.',
   billing: 'The store could not complete the request. Nothing was changed.',

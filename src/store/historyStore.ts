@@ -1,72 +1,90 @@
 import { withDatabase, type Sql } from '../data/db/connection';
-import { ALL_DAYS, readLoggedSpan, readSummaries } from '../data/repositories/cardRepository';
-import type { ListedDay } from '../domain/history/historyRules';
-import { monthOf, rangeLength, shiftDay } from '../lib/days';
+import { ALL_DAYS, readLoggedSpan } from '../data/repositories/cardRepository';
+import { readNextCardDay, readOutlines } from '../data/repositories/historyRepository';
+import type { ListedDay, Listing } from '../domain/history/historyRules';
+import { isWithin, monthOf, shiftDay } from '../lib/days';
+import { excerptOf } from '../lib/excerpt';
 import type { Day, DayRange } from '../types/diary';
 import { attempt } from './attempt';
 import { mayOpenCard } from './cardStore';
+import { useClockStore } from './clockStore';
 import { createDiaryStore } from './diaryLifetime';
 
 const PAGE_SIZE = 30;
+const EXCERPT_LENGTH = 90;
 
 interface HistoryState {
-  /** Newest first. Null until the first read succeeds. */
-  days: ListedDay[] | null;
-  loggedSpan: DayRange | null;
-  /** The calendar's month, as last read. */
-  month: (DayRange & { days: ListedDay[] }) | null;
+  /** Any day of the calendar's month. Null follows today. */
+  chosenMonth: Day | null;
+  /** Null until the first read succeeds. */
+  listing: Listing | null;
   failure: string | null;
+  chooseMonth: (month: Day | null) => Promise<void>;
   refresh: () => Promise<void>;
   readOlder: () => Promise<void>;
-  readMonth: (dayInMonth: Day) => Promise<void>;
 }
 
 /** What is behind Pro never leaves the store. */
-async function readListed(sql: Sql, range: DayRange, limit: number): Promise<ListedDay[]> {
-  const summaries = await readSummaries(sql, range, limit);
-  return summaries.map((summary) =>
-    mayOpenCard(summary.date) ? summary : { date: summary.date, status: 'behindPro' },
+async function readDays(sql: Sql, range: DayRange, limit?: number): Promise<ListedDay[]> {
+  const outlines = await readOutlines(sql, range, limit);
+  return outlines.map(({ noteStart, ...card }) =>
+    mayOpenCard(card.date)
+      ? { ...card, noteExcerpt: excerptOf(noteStart, EXCERPT_LENGTH) }
+      : { date: card.date, status: 'behindPro' },
   );
+}
+
+function readBefore(sql: Sql, date: Day, limit: number): Promise<ListedDay[]> {
+  return readDays(sql, { ...ALL_DAYS, end: shiftDay(date, -1) }, limit);
+}
+
+async function readListing(sql: Sql, month: DayRange, olderCount: number): Promise<Listing> {
+  // After travel west a card may be dated tomorrow, even in the next month.
+  const end = month.end < useClockStore.getState().today ? month.end : ALL_DAYS.end;
+  const [inMonth, older, nextCardDay, loggedSpan] = await Promise.all([
+    readDays(sql, { ...month, end }),
+    readBefore(sql, month.start, olderCount),
+    readNextCardDay(sql, end),
+    readLoggedSpan(sql),
+  ]);
+  return { month, days: [...inMonth, ...older], nextCardDay, loggedSpan };
 }
 
 export const useHistoryStore = createDiaryStore<HistoryState>((set, get) => {
   async function read(job: (sql: Sql) => Promise<void>) {
-    const failure = await attempt('read', () => withDatabase(job));
-    if (failure) set({ failure });
+    set({ failure: await attempt('read', () => withDatabase(job)) });
   }
 
   return {
-    days: null,
-    loggedSpan: null,
-    month: null,
+    chosenMonth: null,
+    listing: null,
     failure: null,
 
-    refresh() {
-      set({ failure: null });
-      return read(async (sql) => {
-        // As many rows as before, so that coming back from a day keeps the place in the list.
-        const days = await readListed(sql, ALL_DAYS, Math.max(PAGE_SIZE, get().days?.length ?? 0));
-        set({ days, loggedSpan: await readLoggedSpan(sql) });
-      });
+    chooseMonth(month) {
+      const isPresent = month === null || isWithin(monthOf(month), useClockStore.getState().today);
+      set({ chosenMonth: isPresent ? null : month });
+      return get().refresh();
     },
 
-    readOlder: () =>
+    refresh: () =>
       read(async (sql) => {
-        const { days, loggedSpan } = get();
-        const oldest = days?.[days.length - 1];
-        if (!days || !oldest || oldest.date === loggedSpan?.start) return;
-        const older = await readListed(
-          sql,
-          { ...ALL_DAYS, end: shiftDay(oldest.date, -1) },
-          PAGE_SIZE,
-        );
-        set({ days: [...days, ...older] });
+        const { chosenMonth, listing } = get();
+        const month = monthOf(chosenMonth ?? useClockStore.getState().today);
+        // As many rows as before, so that coming back from a day keeps the place in the list.
+        const shown = listing?.month.start === month.start ? listing.days : [];
+        const olderCount = shown.filter((day) => day.date < month.start).length;
+        set({ listing: await readListing(sql, month, Math.max(PAGE_SIZE, olderCount)) });
       }),
 
-    readMonth: (dayInMonth) =>
-      read(async (sql) => {
-        const month = monthOf(dayInMonth);
-        set({ month: { ...month, days: await readListed(sql, month, rangeLength(month)) } });
-      }),
+    async readOlder() {
+      if (get().failure) return;
+      await read(async (sql) => {
+        const { listing } = get();
+        const oldest = listing?.days[listing.days.length - 1];
+        if (!listing || !oldest || oldest.date === listing.loggedSpan?.start) return;
+        const older = await readBefore(sql, oldest.date, PAGE_SIZE);
+        set({ listing: { ...listing, days: [...listing.days, ...older] } });
+      });
+    },
   };
 });

@@ -23,6 +23,7 @@ export type ErrorCode =
   | 'keepUnsaved'
   | 'discard'
   | 'delete'
+  | 'changeItem'
   | 'print'
   | 'share'
   | 'billing'

@@ -1,3 +1,6 @@
+const { chainDiary } = require('../support/chainDiaries');
+const { device } = require('../support/fakeDevice');
+
 module.exports = (test) => {
   test('chain links move, and deleting the change point clears it', async (app, expect) => {
     await app.firstRun();
@@ -21,23 +24,41 @@ module.exports = (test) => {
     await app.tap('Delete link 1');
     await app.tap('Delete link');
     await app.save();
-    const { chains, chainLinks } = await app.exportBackup();
-    expect(chains).toMatchObject([
+    expect(device.query('SELECT * FROM chains')).toMatchObject([
       {
         date: '2027-01-06',
-        changePointLinkId: null,
-        targetLabelSnapshot: 'Substance use',
+        change_point_link_id: null,
+        target_label_snapshot: 'Substance use',
         status: 'complete',
       },
     ]);
-    expect(chainLinks.map(({ position, text }) => [position, text])).toEqual([
-      [0, 'One'],
-      [1, 'Two'],
+    expect(device.query('SELECT text FROM chain_links ORDER BY position')).toEqual([
+      { text: 'One' },
+      { text: 'Two' },
     ]);
 
-    await app.tab('Chains');
+    device.failSql(/^DELETE FROM chains/);
+    await app.tap('Delete');
+    await app.tap('Delete chain');
+    await app.see(/Nothing was changed/);
+    await app.dontSee('Saved');
     await app.tap('Delete');
     await app.tap('Delete chain');
     await app.see('Start a chain.');
+  });
+
+  test('a key in a chain draws its own field and no other', async (app, expect) => {
+    await app.startWith(chainDiary({ links: 4 }));
+    await app.tab('Chains');
+    await app.tap(/^Long night/);
+    await app.type('Title', 'Longer night');
+    // A field that is drawn again gets new props.
+    const drawn = () => app.screen.root.findAllByType('TextInput').map((field) => field.props);
+    for (const label of ['Link 2', 'Consequences']) {
+      const before = drawn();
+      await app.type(label, 'Typed');
+      const redrawn = drawn().filter((props) => !before.includes(props));
+      expect(redrawn.map((props) => props['aria-label'])).toEqual([label]);
+    }
   });
 };

@@ -36,6 +36,7 @@ export function DayPickerDialog({
         highlighted={selected}
         earliest={earliest}
         latest={latest}
+        keepsHeight
         onMonthChange={setMonth}
         onPick={pick}
       />

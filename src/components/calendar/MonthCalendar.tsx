@@ -3,7 +3,7 @@ import type { DayMark } from '../../domain/history/historyRules';
 import { dayNumber, fullDate, monthName, shortWeekday } from '../../lib/dayLabels';
 import { daysIn, mondayOf, monthOf } from '../../lib/days';
 import { slicesOf } from '../../lib/lists';
-import { colors, radius } from '../../lib/theme';
+import { colors, radius, TOUCH_SIZE } from '../../lib/theme';
 import type { Day } from '../../types/diary';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -14,6 +14,9 @@ import { Tap } from '../ui/Tap';
 
 /** Seven columns leave no room for the largest text. */
 const GRID_TEXT_SCALE_MAX = 1.5;
+/** Any larger and the longest month takes two lines on a small phone. */
+const TITLE_SCALE_MAX = 1.35;
+const WEEKS_MAX = 6;
 
 interface Props {
   /** Any day of the month to show. */
@@ -21,6 +24,8 @@ interface Props {
   highlighted: Day | null;
   earliest: Day | null;
   latest: Day;
+  /** Keeps room for six weeks. A centred dialog that changed height would move the arrows. */
+  keepsHeight?: boolean;
   markOf?: (day: Day) => DayMark | null;
   onMonthChange: (month: Day) => void;
   onPick: (day: Day) => void;
@@ -31,6 +36,7 @@ export function MonthCalendar({
   highlighted,
   earliest,
   latest,
+  keepsHeight = false,
   markOf,
   onMonthChange,
   onPick,
@@ -67,18 +73,22 @@ export function MonthCalendar({
 
   return (
     <View>
-      <View style={layout.row}>
+      <View style={styles.header}>
         <IconButton
           icon="chevron-left"
+          quickRepeat="here"
           spokenName="Previous month"
           disabled={earliest !== null && start <= earliest}
           onPress={() => onMonthChange(monthOf(month, -1).start)}
         />
-        <AppText variant="row" aria-live="polite" style={[layout.fill, layout.centredText]}>
-          {monthName(start)}
-        </AppText>
+        <View aria-live="polite" collapsable={false} style={styles.title}>
+          <AppText variant="row" maxFontSizeMultiplier={TITLE_SCALE_MAX} style={layout.centredText}>
+            {monthName(start)}
+          </AppText>
+        </View>
         <IconButton
           icon="chevron-right"
+          quickRepeat="here"
           spokenName="Next month"
           disabled={end >= latest}
           onPress={() => onMonthChange(monthOf(month, 1).start)}
@@ -97,9 +107,9 @@ export function MonthCalendar({
           </AppText>
         ))}
       </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
-          {Array.from({ length: 7 }, (_, column) => dayCell(week[column], column))}
+      {Array.from({ length: keepsHeight ? WEEKS_MAX : weeks.length }, (_, row) => (
+        <View key={row} style={styles.week}>
+          {Array.from({ length: 7 }, (_, column) => dayCell(weeks[row]?.[column], column))}
         </View>
       ))}
     </View>
@@ -107,9 +117,12 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  title: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
   week: { flexDirection: 'row' },
   cell: {
     flex: 1,
+    minHeight: TOUCH_SIZE,
     alignItems: 'center',
     borderRadius: radius.input,
     borderWidth: 1,

@@ -1,38 +1,53 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Direction } from '../../lib/lists';
-import { space } from '../../lib/theme';
+import { colors, space, TOUCH_SIZE } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { MoveButtons } from '../ui/MoveButtons';
-import { panelStyles } from '../ui/Panel';
+import { Tap } from '../ui/Tap';
 
 interface Props {
   label: string;
-  index: number;
-  count: number;
-  onRename: () => void;
-  onArchive: () => void;
-  onMove: (direction: Direction) => void;
+  detail?: string | null;
+  isFirst: boolean;
+  /** Without it the name is plain text. */
+  onEditName?: () => void;
+  /** The row's one other action. */
+  children: ReactNode;
 }
 
-export function ItemRow({ label, index, count, onRename, onArchive, onMove }: Props) {
+export function ItemRow({ label, detail, isFirst, onEditName, children }: Props) {
+  const name = <AppText variant="row">{label}</AppText>;
   return (
-    <View style={[panelStyles.surface, layout.spread, styles.row]}>
-      <AppText variant="row" style={styles.label}>
-        {label}
-      </AppText>
-      <View style={styles.actions}>
-        <MoveButtons name={label} index={index} count={count} onMove={onMove} />
-        <IconButton icon="edit-2" spokenName={`Rename ${label}`} onPress={onRename} />
-        <IconButton icon="archive" spokenName={`Archive ${label}`} onPress={onArchive} />
-      </View>
+    <View style={[layout.spread, styles.row, !isFirst && styles.ruled]}>
+      {onEditName ? (
+        <Tap
+          aria-label={`Rename or replace ${label}`}
+          onPress={onEditName}
+          style={[layout.row, styles.name, styles.editable]}
+        >
+          {name}
+          <Icon name="edit-2" color="faint" size={14} />
+        </Tap>
+      ) : (
+        <View style={styles.name}>
+          {name}
+          {detail && (
+            <AppText variant="small" color="faint">
+              {detail}
+            </AppText>
+          )}
+        </View>
+      )}
+      <View style={styles.action}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: space.md, padding: space.xs },
-  label: { paddingVertical: space.sm },
-  actions: { flexDirection: 'row', marginLeft: 'auto' },
+  row: { minHeight: TOUCH_SIZE + space.sm, marginHorizontal: space.md },
+  ruled: { borderTopWidth: 1, borderColor: colors.border },
+  name: { flexShrink: 1, minWidth: TOUCH_SIZE, maxWidth: '100%', paddingVertical: space.sm },
+  editable: { flexGrow: 1, justifyContent: 'flex-start' },
+  action: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -31,6 +31,7 @@ export function writeItems(sql: Sql, items: Item[]): Promise<void> {
     items,
     `ON CONFLICT (id) DO UPDATE SET
        label = excluded.label, archived = excluded.archived, sort_order = excluded.sort_order,
-       archived_on = excluded.archived_on, replaces_item_id = excluded.replaces_item_id`,
+       is_custom = excluded.is_custom, archived_on = excluded.archived_on,
+       replaces_item_id = excluded.replaces_item_id`,
   );
 }

@@ -23,3 +23,18 @@ export function moduleTitle(skillModule: SkillModule | null): string {
 export function addTitle(kind: ItemKind): string {
   return `Add ${KIND_WORDS[kind].one}`;
 }
+
+/** What the card asks of each kind. */
+export const KIND_QUESTIONS: Record<ItemKind, string> = {
+  emotion: 'Rated 0–5 for the day’s strongest.',
+  urge: 'Rated 0–5 for the day’s strongest.',
+  target: 'Yes or No, and how many times.',
+  skill: 'Checked when used, and rated for how useful it was.',
+  amount: 'A number each day, such as hours of sleep, drinks, or tablets taken as needed.',
+  medication: 'Taken: Yes, No or Partial.',
+};
+
+export const NAME_HINTS: Partial<Record<ItemKind, string>> = {
+  amount: 'The unit is part of the name, as in “Sleep (hours)”.',
+  medication: 'Put the dose in the name, as in “Sertraline 50 mg”.',
+};

@@ -1,11 +1,10 @@
-import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MonthCalendar } from '../../components/calendar/MonthCalendar';
+import { Button } from '../../components/ui/Button';
 import { layout } from '../../components/ui/layout';
 import { Panel } from '../../components/ui/Panel';
 import { StatusBadge } from '../../components/ui/StatusBadge';
 import { markOf, type DayMark } from '../../domain/history/historyRules';
-import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { isWithin } from '../../lib/days';
 import { space } from '../../lib/theme';
 import { useClockStore } from '../../store/clockStore';
@@ -18,27 +17,25 @@ interface Props {
 
 export function HistoryCalendar({ onOpen }: Props) {
   const today = useClockStore((state) => state.today);
-  const span = useHistoryStore((state) => state.loggedSpan);
-  const read = useHistoryStore((state) => state.month);
-  const readMonth = useHistoryStore((state) => state.readMonth);
-  const [chosenMonth, setChosenMonth] = useState<Day | null>(null);
-  const month = chosenMonth ?? today;
-  useRefreshOnFocus(useCallback(() => readMonth(month), [month, readMonth]));
+  const listing = useHistoryStore((state) => state.listing);
+  const chosenMonth = useHistoryStore((state) => state.chosenMonth);
+  const chooseMonth = useHistoryStore((state) => state.chooseMonth);
+  const newest = listing?.loggedSpan?.end ?? today;
 
   // No marks until this month is read: an unread day is not a missing one.
   const mark = (date: Day) =>
-    read && isWithin(read, date) ? markOf(date, read.days, span?.start ?? null, today) : null;
+    listing && isWithin(listing.month, date) ? markOf(date, listing, today) : null;
 
   return (
     <Panel style={styles.panel}>
       <MonthCalendar
-        month={month}
+        month={chosenMonth ?? today}
         highlighted={today}
         earliest={null}
         // After travel west, the newest card can be dated tomorrow.
-        latest={span && span.end > today ? span.end : today}
+        latest={newest > today ? newest : today}
         markOf={mark}
-        onMonthChange={setChosenMonth}
+        onMonthChange={chooseMonth}
         onPick={(date) => onOpen(date, mark(date))}
       />
       <View style={[layout.wrap, styles.legend]}>
@@ -46,11 +43,14 @@ export function HistoryCalendar({ onOpen }: Props) {
         <StatusBadge mark="draft" />
         <StatusBadge mark="missing" />
       </View>
+      {chosenMonth && (
+        <Button look="link" title="Back to this month" onPress={() => chooseMonth(null)} />
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: space.xs, paddingTop: space.xs, gap: space.sm },
-  legend: { justifyContent: 'center', columnGap: space.lg },
+  panel: { paddingHorizontal: space.xs, paddingTop: space.xs, gap: space.xs },
+  legend: { justifyContent: 'center', columnGap: space.lg, paddingTop: space.xs },
 });

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { DayLinks } from '../../components/calendar/DayLinks';
-import { HistoryListRow } from '../../components/history/HistoryListRow';
+import { DayRow } from '../../components/history/DayRow';
+import { GapRow } from '../../components/history/GapRow';
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { layout } from '../../components/ui/layout';
 import { Page } from '../../components/ui/Page';
 import { PageList } from '../../components/ui/PageList';
 import { PageTitle } from '../../components/ui/PageTitle';
 import { Pending } from '../../components/ui/Pending';
-import { withGaps, type DayMark, type ListedDay } from '../../domain/history/historyRules';
+import { historyRows, type DayMark } from '../../domain/history/historyRules';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { dateWithYear } from '../../lib/dayLabels';
 import { mayOpenCard, useCardStore } from '../../store/cardStore';
+import { useClockStore } from '../../store/clockStore';
 import { useHistoryStore } from '../../store/historyStore';
 import { useProStore } from '../../store/proStore';
 import type { Day } from '../../types/diary';
@@ -18,59 +23,67 @@ import { HistoryCalendar } from './HistoryCalendar';
 
 export function HistoryScreen() {
   const navigation = useNavigation();
-  const days = useHistoryStore((state) => state.days);
+  const today = useClockStore((state) => state.today);
+  const listing = useHistoryStore((state) => state.listing);
   const failure = useHistoryStore((state) => state.failure);
   const refresh = useHistoryStore((state) => state.refresh);
   const readOlder = useHistoryStore((state) => state.readOlder);
   const unsavedDays = useCardStore((state) => state.unsavedKeys);
-  const rows = useMemo(() => withGaps(days ?? []), [days]);
+  const rows = useMemo(() => (listing ? historyRows(listing, today) : []), [listing, today]);
   useRefreshOnFocus(refresh);
 
   const open = useCallback(
-    (date: Day, mark: DayMark | null) => {
-      if (!mayOpenCard(date)) return void useProStore.getState().offer('history');
-      navigation.navigate(mark === 'draft' || mark === 'complete' ? 'DayDetail' : 'EditCard', {
-        date,
-      });
+    (date: Day, mark: DayMark | null = null) => {
+      const hasCard = mark !== null && mark !== 'missing';
+      const go = () => navigation.navigate(hasCard ? 'DayDetail' : 'EditCard', { date });
+      if (mayOpenCard(date)) go();
+      else void useProStore.getState().offer('history', go);
     },
     [navigation],
   );
-  const openRow = useCallback((day: ListedDay) => open(day.date, day.status), [open]);
 
   const header = (
     <>
       <PageTitle title="History" subtitle="Each card, with the names it was saved under" />
-      <DayLinks
-        title="Not yet saved"
-        color="amber"
-        days={unsavedDays}
-        onOpen={(date) => open(date, null)}
-      />
+      <DayLinks title="Not yet saved" color="amber" days={unsavedDays} onOpen={open} />
       {failure === null && <HistoryCalendar onOpen={open} />}
-      {(failure !== null || days === null) && <Pending failure={failure} onRetry={refresh} />}
-      {failure === null && days?.length === 0 && (
-        <EmptyState
-          icon="edit"
-          title="Fill in today's card."
-          detail="The days you save will be listed here."
-        >
-          <Button
-            look="primary"
-            title="Open the card"
-            onPress={() => navigation.navigate('Today')}
-          />
-        </EmptyState>
-      )}
     </>
   );
+
+  function inPlaceOfRows() {
+    if (failure !== null || !listing) return <Pending failure={failure} onRetry={refresh} />;
+    if (listing.loggedSpan) {
+      return (
+        <AppText color="secondary" style={layout.centredText}>
+          Your first card is from {dateWithYear(listing.loggedSpan.start)}.
+        </AppText>
+      );
+    }
+    return (
+      <EmptyState
+        icon="edit"
+        title="Fill in today's card."
+        detail="The days you save will be listed here."
+      >
+        <Button look="primary" title="Open the card" onPress={() => navigation.navigate('Today')} />
+      </EmptyState>
+    );
+  }
 
   return (
     <Page scrolls={false}>
       <PageList
         data={failure ? [] : rows}
         keyExtractor={(row) => row.date}
-        renderItem={({ item }) => <HistoryListRow row={item} onOpen={openRow} />}
+        renderItem={({ item }) =>
+          item.status === 'gap' ? (
+            <GapRow range={item.range} today={today} onOpen={open} />
+          ) : (
+            <DayRow day={item} onOpen={open} />
+          )
+        }
         ListHeaderComponent={header}
+        ListEmptyComponent={inPlaceOfRows()}
         onEndReached={readOlder}
       />
     </Page>
