@@ -9,6 +9,7 @@ module.exports = (test) => {
     await app.startWith(personal, { now: THURSDAY });
     await app.tab('Reports');
     await app.find('listitem', 'Suicide: 5 on Sat 2');
+    expect((await app.only('radio', '30 days')).props.accessibilityHint).toBe('Needs Pro');
     expect(await app.wholeScreen()).toMatch(
       /Earlier in the last week.*Self-harm: Sat 2.*Suicide: 1 on Mon 4.*To talk about.*Tap a row/s,
     );
@@ -16,12 +17,12 @@ module.exports = (test) => {
     await app.tap('Since last session', 'radio');
     await app.tap('Buy');
     await app.tap('Thursday', 'radio');
-    await app.see('Dec 31, 2026 – Jan 6, 2027');
+    await app.see('Dec 31 – Jan 6');
     await app.expectFigure('Drinking, target behavior', 'Yes on 2 of 6 answered days');
 
     await app.tap('Session on Thursdays');
     await app.tap('Tuesday', 'radio');
-    await app.see('Jan 5 – Jan 7, 2027');
+    await app.see('Jan 5 – Jan 7');
   });
 
   test('the topic builds up from a card, clears with Undo, and prints after a restart', async (app, expect) => {
@@ -49,7 +50,7 @@ module.exports = (test) => {
     await app.tap(/^Drank after/);
     await app.type('Prompting event', '');
     await app.tab('Reports');
-    await app.see(/^1 unsaved chain, .* Notes in, chains in$/);
+    await app.see(/^1 unsaved chain.* · Notes in, chains in$/);
 
     await app.tap('Review');
     await app.tap(/^Chains with unsaved changes: .*Drank after/);
@@ -84,7 +85,7 @@ module.exports = (test) => {
     await app.tap('Pick the end on a calendar');
     await app.tap('Monday, November 2, 2026');
     await app.expectValue('End date', '2026-11-02');
-    await app.see('Sep 26 – Nov 2, 2026');
+    await app.see('Sep 26 – Nov 2');
     await app.see(/^0 logged, 38 missing/);
   });
 };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { dayNumber, monthAndDay, shortWeekday } from '../../lib/dayLabels';
@@ -32,7 +33,7 @@ function inWords({ title, cells }: ReportRow, days: ReportDay[]): string {
 }
 
 /** Bars, which the library draws as views. Its lines are SVG, where a phone cuts a point at 0 in half. */
-export function DayChart({ row, days, width }: ChartProps) {
+export const DayChart = memo(function DayChart({ row, days, width }: ChartProps) {
   const { ticks, max, caption } = row.axis;
   const steps = ticks.length - 1;
   const height = Math.min(PLOT_HEIGHT_MAX, steps * STEP_HEIGHT_MAX);
@@ -40,6 +41,7 @@ export function DayChart({ row, days, width }: ChartProps) {
   const plotWidth = width - axisWidth;
   const dayWidth = plotWidth / days.length;
   const barWidth = Math.min(BAR_WIDTH_MAX, dayWidth * 0.7);
+  const halfGap = (dayWidth - barWidth) / 2;
 
   // The library has no gaps: every day gets the stub that marks a 0, so a gap's is made invisible.
   const bars = row.cells.map(({ level }) => ({
@@ -64,10 +66,11 @@ export function DayChart({ row, days, width }: ChartProps) {
             height={height}
             yAxisExtraHeight={HEADROOM}
             minHeight={ZERO_HEIGHT}
-            width={plotWidth}
+            width={plotWidth - halfGap}
             barWidth={barWidth}
-            spacing={dayWidth - barWidth}
-            initialSpacing={(dayWidth - barWidth) / 2}
+            spacing={2 * halfGap}
+            // A browser would apply this twice and a phone once, so the axis makes the room.
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={barWidth / 6}
             barBorderTopRightRadius={barWidth / 6}
@@ -78,7 +81,7 @@ export function DayChart({ row, days, width }: ChartProps) {
             rulesColor={colors.border}
             xAxisColor={colors.border}
             yAxisThickness={0}
-            yAxisLabelWidth={axisWidth}
+            yAxisLabelWidth={axisWidth + halfGap}
             yAxisTextStyle={styles.label}
           />
         </View>
@@ -100,7 +103,7 @@ export function DayChart({ row, days, width }: ChartProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   drawing: { overflow: 'hidden', pointerEvents: 'none' },

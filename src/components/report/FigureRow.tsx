@@ -39,11 +39,12 @@ export function FigureRow({ row, days, columns, Chart }: Props) {
         aria-label={`${title}, ${KIND_WORDS[kind].one}: ${current.spoken}. Change: ${change.spoken}`}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
-        style={[columns.line, styles.row]}
+        style={[columns.line, styles.row, columns.daysAreBelow && styles.twoLines]}
       >
         <AppText
+          variant="item"
           color={isOpen ? kindColors[kind] : 'text'}
-          style={[columns.name, styles.name, LONG_WORD.test(title) && styles.wholeLine]}
+          style={[columns.name, LONG_WORD.test(title) && styles.wholeLine]}
         >
           {title}
         </AppText>
@@ -72,7 +73,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     paddingVertical: 1,
   },
-  name: { fontWeight: '600' },
+  twoLines: { paddingVertical: 6, rowGap: 2 },
   wholeLine: { flexBasis: '100%' },
   number: { fontVariant: ['tabular-nums'] },
   opened: { marginBottom: space.md },

@@ -9,14 +9,13 @@ import { DayScale } from './DayScale';
 import { FigureRow } from './FigureRow';
 import { useColumns } from './useColumns';
 
-const AVERAGE = 'Average\n(days)';
 const FIGURE_TITLES: Record<ItemKind, string> = {
-  target: 'Yes,\nof days',
-  urge: AVERAGE,
-  emotion: AVERAGE,
-  amount: AVERAGE,
-  medication: 'Taken,\nof days',
-  skill: 'Used,\nof days',
+  target: 'Yes',
+  urge: 'Average',
+  emotion: 'Average',
+  amount: 'Average',
+  medication: 'Taken',
+  skill: 'Used',
 };
 
 interface Props {
@@ -40,8 +39,8 @@ export function FigureSection({ section: { kind, title, rows }, days, Chart }: P
         {!columns.daysAreBelow && scale}
         <View aria-hidden style={columns.figures}>
           {[FIGURE_TITLES[kind], 'Change'].map((words) => (
-            <AppText key={words} style={[columns.figure, styles.closeLines]}>
-              <AppText color="faint" style={[styles.columnTitle, styles.closeLines]}>
+            <AppText key={words} style={columns.figure}>
+              <AppText variant="caption" color="faint">
                 {words}
               </AppText>
             </AppText>
@@ -57,7 +56,5 @@ export function FigureSection({ section: { kind, title, rows }, days, Chart }: P
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-end', paddingBottom: space.xs },
-  columnTitle: { fontSize: 11 },
-  closeLines: { lineHeight: 13 },
+  header: { alignItems: 'center', paddingBottom: space.xs },
 });

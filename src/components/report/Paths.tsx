@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 export interface PathsProps {
   width: number;
   height: number;
-  paths: { d: string; fill: string; fillOpacity?: number; stroke?: string }[];
+  paths: { d: string; fill: string; stroke: string; strokeWidth: number; opacity?: number }[];
 }
 
 /** Shapes for the eye only. */

@@ -22,8 +22,8 @@ export function PeriodNotes({ report }: Props) {
       {notes.map(
         ([title, text]) =>
           text !== '' && (
-            <AppText key={title} variant="small" color="faint">
-              <AppText variant="small">{title}:</AppText> {text}
+            <AppText key={title} variant="caption" color="faint">
+              <AppText variant="caption">{title}:</AppText> {text}
             </AppText>
           ),
       )}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { NO_FIGURE } from '../../domain/report/figures';
 import { colors, space } from '../../lib/theme';
 import type { Detail } from '../../types/report';
 import { AppText } from '../ui/AppText';
@@ -12,14 +13,15 @@ export function RowDetails({ details }: Props) {
   return (
     <View role="list" style={styles.list}>
       {details.map(({ term, current, previous, change }) => {
-        const before = `Before: ${previous}`;
-        const moved = change === '' ? '' : `Change: ${change}`;
+        const comparison = Object.entries({ Before: previous, Change: change })
+          .filter(([, figure]) => figure !== '' && figure !== NO_FIGURE)
+          .map(([title, figure]) => `${title}: ${figure}`);
         return (
           <View
             key={term}
             accessible
             role="listitem"
-            aria-label={[`${term}: ${current}`, before, moved].filter(Boolean).join('. ')}
+            aria-label={[`${term}: ${current}`, ...comparison].join('. ')}
             style={styles.detail}
           >
             <View style={layout.spread}>
@@ -27,12 +29,11 @@ export function RowDetails({ details }: Props) {
               <AppText style={styles.current}>{current}</AppText>
             </View>
             <View style={layout.spread}>
-              <AppText variant="small" color="faint">
-                {before}
-              </AppText>
-              <AppText variant="small" color="faint">
-                {moved}
-              </AppText>
+              {comparison.map((words) => (
+                <AppText key={words} variant="small" color="faint">
+                  {words}
+                </AppText>
+              ))}
             </View>
           </View>
         );

@@ -1,60 +1,47 @@
 import { StyleSheet, View } from 'react-native';
-import { rangeWithYear } from '../../lib/dayLabels';
+import { shortRange } from '../../lib/dayLabels';
 import { colors, kindColors, space, type ColorName } from '../../lib/theme';
-import type { Emphasis, Headline, HeadlineLine, Report } from '../../types/report';
+import type { Headline, HeadlineLine, Report } from '../../types/report';
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 
-const INKS: Record<Emphasis, ColorName> = {
-  quiet: 'secondary',
-  plain: 'text',
-  strong: 'text',
-  flagged: 'text',
-};
-
-function group(title: string, color: ColorName, lines: HeadlineLine[]) {
-  if (lines.length === 0) return null;
+function finding({ itemId, title, text, emphasis }: HeadlineLine) {
+  const color = emphasis === 'quiet' ? 'secondary' : 'text';
+  const look = [styles.line, emphasis === 'flagged' && styles.flagged];
   return (
-    <View>
-      <AppText aria-hidden variant="small" color={color} style={styles.groupTitle}>
+    <View
+      key={itemId}
+      accessible
+      role="listitem"
+      aria-label={`${title}: ${text}`}
+      style={layout.spread}
+    >
+      <AppText color={color} style={look}>
         {title}
       </AppText>
-      <View role="list" aria-label={title}>
-        {lines.map(({ itemId, title, text, emphasis }) => {
-          const weight = emphasis === 'flagged' && styles.flagged;
-          return (
-            <View
-              key={itemId}
-              accessible
-              role="listitem"
-              aria-label={`${title}: ${text}`}
-              style={layout.spread}
-            >
-              <AppText color={INKS[emphasis]} style={weight}>
-                {title}
-              </AppText>
-              <AppText color={INKS[emphasis]} style={[styles.answer, weight]}>
-                {text}
-              </AppText>
-            </View>
-          );
-        })}
-      </View>
+      <AppText color={color} style={[look, styles.answer]}>
+        {text}
+      </AppText>
     </View>
   );
 }
 
-interface PanelProps {
-  title: string;
-  aside: string;
-  headline: Headline;
-  isOutlined?: boolean;
+function findings(title: string, color: ColorName, lines: HeadlineLine[]) {
+  if (lines.length === 0) return null;
+  return (
+    <View>
+      <AppText variant="caption" color={color} style={styles.groupTitle}>
+        {title}
+      </AppText>
+      <View role="list">{lines.map(finding)}</View>
+    </View>
+  );
 }
 
-function HeadlinePanel({ title, aside, headline, isOutlined }: PanelProps) {
+function span(title: string, aside: string, { behaviors, urges }: Headline) {
   return (
-    <Panel style={[styles.panel, isOutlined && styles.outlined]}>
+    <>
       <View style={layout.spread}>
         <AppText role="heading" aria-level={2} variant="row">
           {title}
@@ -63,9 +50,9 @@ function HeadlinePanel({ title, aside, headline, isOutlined }: PanelProps) {
           {aside}
         </AppText>
       </View>
-      {group('Behaviors', kindColors.target, headline.behaviors)}
-      {group('Highest urges', kindColors.urge, headline.urges)}
-    </Panel>
+      {findings('Behaviors', kindColors.target, behaviors)}
+      {findings('Highest urges', kindColors.urge, urges)}
+    </>
   );
 }
 
@@ -75,24 +62,19 @@ interface Props {
 
 export function WhatHappened({ report: { earlier, headline, current } }: Props) {
   return (
-    <>
-      {earlier && (
-        <HeadlinePanel
-          title="Earlier in the last week"
-          aside={earlier.dates}
-          headline={earlier}
-          isOutlined
-        />
-      )}
-      <HeadlinePanel title={rangeWithYear(current)} aside={current.text} headline={headline} />
-    </>
+    <Panel style={styles.panel}>
+      {earlier && span('Earlier in the last week', earlier.dates, earlier)}
+      {earlier && <View style={styles.rule} />}
+      {span(shortRange(current), current.text, headline)}
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.sm },
-  outlined: { borderColor: colors.outline },
+  panel: { gap: 6 },
+  rule: { height: 1, marginVertical: space.xs, backgroundColor: colors.outline },
   groupTitle: { fontWeight: '600' },
+  line: { lineHeight: 19 },
   answer: { flexGrow: 1, textAlign: 'right' },
   flagged: { fontWeight: '700' },
 });

@@ -4,6 +4,8 @@ import { PAGE_MAX_WIDTH, space, typeScale } from '../../lib/theme';
 
 /** With more days than this, they take a line of their own under the name. */
 const DAYS_BESIDE_NAME = 14;
+/** So do they on a page narrower than this, at the usual text size. */
+const ONE_LINE_WIDTH = 318;
 const FIGURES_WIDTH = 130;
 /** Of the width that the figures leave. The name has the rest. */
 const DAYS_SHARE = 0.48;
@@ -20,7 +22,7 @@ export function useColumns(dayCount: number) {
         ? `${count}em`
         : count * typeScale.body.fontSize * fontScale) as DimensionValue;
     const pageWidth = Math.min(width, PAGE_MAX_WIDTH) - 2 * space.gutter;
-    const daysAreBelow = dayCount > DAYS_BESIDE_NAME;
+    const daysAreBelow = dayCount > DAYS_BESIDE_NAME || pageWidth < ONE_LINE_WIDTH * fontScale;
     return {
       pageWidth,
       daysAreBelow,

@@ -1,30 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { CustomDates } from '../../components/report/CustomDates';
+import { PeriodChips } from '../../components/report/PeriodChips';
 import { WeekdayDialog, weekdayTitle } from '../../components/report/WeekdayDialog';
 import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Heading';
 import { layout } from '../../components/ui/layout';
 import { Message } from '../../components/ui/Message';
-import { RadioGroup } from '../../components/ui/RadioGroup';
-import { mayReportOn } from '../../domain/access/accessRules';
-import { PRESET_TITLES } from '../../domain/report/rangeRules';
 import { space, TOUCH_SIZE } from '../../lib/theme';
 import { useReportStore } from '../../store/reportStore';
-import { REPORT_PRESETS } from '../../types/preferences';
 import { usePeriod } from './usePeriod';
-
-const PRO_MARK = { icon: 'lock', hint: 'Needs Pro' } as const;
 
 export function PeriodChooser() {
   const { access, custom, period, problem } = usePeriod();
   const isAskingWeekday = useReportStore((state) => state.isAskingWeekday);
   const { choosePreset, askWeekday, chooseWeekday, editCustom } = useReportStore.getState();
   const weekday = period.preset === 'session' ? period.weekday : null;
-  const options = REPORT_PRESETS.map((value) => ({
-    value,
-    title: PRESET_TITLES[value],
-    ...(mayReportOn(access, value) ? null : PRO_MARK),
-  }));
 
   return (
     <View style={layout.stack}>
@@ -33,19 +23,12 @@ export function PeriodChooser() {
         {weekday !== null && (
           <Button
             look="link"
-            icon="calendar"
             title={`Session on ${weekdayTitle(weekday)}s`}
             onPress={() => askWeekday(true)}
           />
         )}
       </View>
-      <RadioGroup
-        name="Period"
-        shape="chip"
-        options={options}
-        selected={period.preset}
-        onSelect={choosePreset}
-      />
+      <PeriodChips selected={period.preset} access={access} onSelect={choosePreset} />
       {period.preset === 'custom' && (
         <CustomDates range={custom} today={access.today} onChange={editCustom} />
       )}

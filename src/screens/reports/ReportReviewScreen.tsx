@@ -10,13 +10,16 @@ import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { datedChainTitle } from '../../domain/report/looseEnds';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { rangeWithYear } from '../../lib/dayLabels';
+import { shortRange } from '../../lib/dayLabels';
 import { counted } from '../../lib/text';
 import { usePrepStore } from '../../store/prepStore';
 import { useReportStore } from '../../store/reportStore';
 import type { Report } from '../../types/report';
 import { PrepFailure } from './PrepFailure';
 import { PrepField } from './PrepField';
+
+const inPeriod = (count: number, noun: string) =>
+  `${count === 0 ? `No ${noun}s` : counted(count, noun)} in this period`;
 
 function Options({ report: { days, chains } }: { report: Report }) {
   const includeNotes = usePrepStore((state) => state.includeNotes);
@@ -31,13 +34,13 @@ function Options({ report: { days, chains } }: { report: Report }) {
         <PrepField field="reportName" label="Name or initials" placeholder="Optional" />
         <SwitchRow
           title="Include notes"
-          hint={`${counted(notes, 'note')} in this period`}
+          hint={inPeriod(notes, 'note')}
           isOn={includeNotes}
           onChange={(isOn) => choose({ includeNotes: isOn })}
         />
         <SwitchRow
           title="Include chains"
-          hint={`${counted(chains.length, 'complete chain')} in this period`}
+          hint={inPeriod(chains.length, 'complete chain')}
           isOn={hasChains}
           onChange={includeChains}
         />
@@ -63,7 +66,7 @@ export function ReportReviewScreen() {
     <>
       <BackButton onPress={navigation.goBack} />
       <AppText role="heading" variant="row">
-        {reading ? rangeWithYear(reading.report.current) : 'Review'}
+        Review{reading && `: ${shortRange(reading.report.current)}`}
       </AppText>
     </>
   );

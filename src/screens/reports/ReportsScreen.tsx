@@ -7,7 +7,6 @@ import { AppText } from '../../components/ui/AppText';
 import { Page } from '../../components/ui/Page';
 import { Pending } from '../../components/ui/Pending';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { shortRange } from '../../lib/dayLabels';
 import { space } from '../../lib/theme';
 import { useReportStore } from '../../store/reportStore';
 import type { Report } from '../../types/report';
@@ -16,14 +15,14 @@ import { PeriodChooser } from './PeriodChooser';
 import { PreviewBar } from './PreviewBar';
 import { Topic } from './Topic';
 
-const Figures = memo(function Figures({ report }: { report: Report }) {
+function Figures({ report }: { report: Report }) {
   return (
-    <>
-      {report.sections.length > 0 && (
-        <AppText variant="small" color="faint">
-          Changes are from {shortRange(report.previous)}. Tap a row for its chart.
-        </AppText>
-      )}
+    <View style={styles.figures}>
+      <AppText variant="caption" color="faint">
+        {report.current.logged > 0
+          ? 'Tap a row for its chart. In brackets: days answered.'
+          : 'No cards in this period yet. Each one you fill in shows here.'}
+      </AppText>
       {report.sections.map((section) => (
         <FigureSection
           key={section.kind}
@@ -33,9 +32,9 @@ const Figures = memo(function Figures({ report }: { report: Report }) {
         />
       ))}
       <PeriodNotes report={report} />
-    </>
+    </View>
   );
-});
+}
 
 function Waiting() {
   const isReading = useReportStore((state) => state.isReading);
@@ -44,22 +43,33 @@ function Waiting() {
   return isReading || failure ? <Pending failure={failure} onRetry={refresh} /> : null;
 }
 
-export function ReportsScreen() {
+/** Apart from the screen, which renders again each time it comes into view or leaves it. */
+const Summary = memo(function Summary() {
   const report = useReportStore((state) => state.reading?.report);
-  useRefreshOnFocus(useReportStore((state) => state.refresh));
-
   return (
     <Page bottom={<PreviewBar />}>
       <View style={styles.parts}>
         <PeriodChooser />
-        {report ? <WhatHappened report={report} /> : <Waiting />}
-        {report && <Topic />}
-        {report && <Figures report={report} />}
+        {report ? (
+          <>
+            <WhatHappened report={report} />
+            <Topic />
+            <Figures report={report} />
+          </>
+        ) : (
+          <Waiting />
+        )}
       </View>
     </Page>
   );
+});
+
+export function ReportsScreen() {
+  useRefreshOnFocus(useReportStore((state) => state.refresh));
+  return <Summary />;
 }
 
 const styles = StyleSheet.create({
   parts: { gap: space.md },
+  figures: { gap: 10, marginTop: -space.xs },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Heading';
 import { layout } from '../../components/ui/layout';
-import { TOUCH_SIZE } from '../../lib/theme';
+import { space, TOUCH_SIZE } from '../../lib/theme';
 import { usePrepStore } from '../../store/prepStore';
 import { PrepField } from './PrepField';
 
@@ -31,6 +31,6 @@ export function Topic() {
 
 const styles = StyleSheet.create({
   // As tall without Clear, or the first letter would move the field.
-  header: { minHeight: TOUCH_SIZE },
+  header: { minHeight: TOUCH_SIZE, marginTop: -space.sm },
   text: { minHeight: 48, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
 });
