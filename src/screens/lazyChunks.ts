@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { attemptOrNotify } from '../store/attempt';
-import { loadBackupReading } from '../store/backupStore';
+import { loadBackupReading } from '../store/backupWork';
 import { loadChart } from './reports/loadChart';
 
 // The three largest libraries stay out of the launch: the sheet's, the charts' and the validator.

@@ -1,165 +1,136 @@
-import { withDatabase } from '../data/db/connection';
-import { readDiary } from '../data/repositories/diaryRepository';
-import type { BackupJson } from '../domain/backup/backupReading';
-import { checkBackupSize } from '../domain/backup/backupRefusals';
-import { backupBytes, backupFileName, describeBackup } from '../domain/backup/backupRules';
-import { sealBackup, unsealBackup } from '../services/crypto/backupCipher';
-import { currentInstant } from '../services/device/clockService';
+import { readBackupJson } from '../domain/backup/backupJson';
+import { backupFileName } from '../domain/backup/backupRules';
+import { unsealBackup } from '../services/crypto/backupCipher';
 import { pickFile, shareBackupFile } from '../services/files/fileService';
-import type { Backup, OnProgress, SealedBackup } from '../types/backup';
-import type { PickedFile } from '../types/files';
-import type { ErrorCode } from '../types/telemetry';
+import type { RestoreOffer, SealedBackup } from '../types/backup';
 import { attempt } from './attempt';
+import {
+  jsonIn,
+  loadBackupReading,
+  makeBackupFile,
+  restoreBackup,
+  restoreOfferFor,
+  type Progress,
+} from './backupWork';
 import { useClockStore } from './clockStore';
-import { createDiaryStore } from './diaryLifetime';
-import { announce } from './noticeStore';
-import { usePreferencesStore } from './preferencesStore';
-import { replaceDiary } from './replaceDiary';
+import { createDiaryStore, useDiaryLifetime } from './diaryLifetime';
+import { watchForLock } from './lockStore';
+import { dismissNotice, useNoticeStore, type Notice } from './noticeStore';
 import { systemSheetGuard } from './systemSheetGuard';
 
 /** The step lives here, not in a screen, so that a flow resumes after the lock. */
 export type BackupStep =
   | { name: 'idle' }
+  | { name: 'exportChoice' }
+  | { name: 'newPassphrase' }
   | { name: 'working'; task: string; share: number }
   | { name: 'passphrase'; envelope: SealedBackup; problem: string | null }
-  | { name: 'confirm'; backup: Backup };
+  | { name: 'confirm'; offer: RestoreOffer; result: Notice | null };
 
 interface BackupState {
   step: BackupStep;
-  failure: string | null;
-  result: string | null;
+  /** Kept through an export that is made first, to come back to. */
+  offer: RestoreOffer | null;
+  startExport: () => void;
+  choosePassphrase: () => void;
   exportBackup: (passphrase: string | null) => Promise<void>;
+  cancelExport: () => void;
   pickBackup: () => Promise<void>;
   submitPassphrase: (passphrase: string) => Promise<void>;
   confirmRestore: () => Promise<void>;
-  cancel: () => void;
+  cancelRestore: () => void;
 }
 
 const IDLE = { name: 'idle' } as const;
+const PROGRESS_STEP = 0.02;
 
-export const loadBackupReading = () => import('../domain/backup/backupReading');
+export const useBackupStore = createDiaryStore<BackupState>((set, get, diary) => {
+  const isReplaced = () => useDiaryLifetime.getState().opened !== diary;
 
-async function jsonIn(file: PickedFile): Promise<BackupJson> {
-  try {
-    checkBackupSize(file.size);
-    const { readBackupJson } = await loadBackupReading();
-    return readBackupJson(await file.read());
-  } finally {
-    file.release();
-  }
-}
-
-export const useBackupStore = createDiaryStore<BackupState>((set, get) => {
-  const showTask = (task: string) => (share: number) => {
+  const progress: Progress = (task) => async (share) => {
     const { step } = get();
-    const isNews = step.name !== 'working' || step.task !== task || share - step.share >= 0.02;
-    if (isNews) set({ step: { name: 'working', task, share } });
+    const isSame = step.name === 'working' && step.task === task;
+    if (isSame && share - step.share < PROGRESS_STEP) return;
+    set({ step: { name: 'working', task, share } });
+    await new Promise((resume) => setTimeout(resume));
   };
 
-  const showAndPause =
-    (task: string): OnProgress =>
-    async (share) => {
-      showTask(task)(share);
-      await new Promise((resume) => setTimeout(resume));
-    };
-
-  /** `work` gives the next step; a failure ends the flow with its message. */
-  async function run(code: ErrorCode, task: string, work: () => Promise<BackupStep>) {
-    if (get().step.name === 'working') return;
-    set({ step: { name: 'working', task, share: 0 }, failure: null, result: null });
-    const failure = await attempt(code, async () => set({ step: await work() }));
-    if (failure) set({ step: IDLE, failure });
+  /** A waiting restore's dialog covers the notices, so it shows the result itself. */
+  function finish(result: Notice | null) {
+    if (isReplaced()) return;
+    const { offer } = get();
+    set({ step: offer ? { name: 'confirm', offer, result } : IDLE });
+    if (result && !offer) useNoticeStore.getState().show(result);
   }
 
-  async function confirmationFor(json: BackupJson): Promise<BackupStep> {
-    const { validateBackup } = await loadBackupReading();
-    return {
-      name: 'confirm',
-      backup: await validateBackup(json, showAndPause('Checking the backup')),
-    };
+  async function run(code: 'export' | 'restore', task: string, work: () => Promise<void>) {
+    if (get().step.name === 'working') return;
+    dismissNotice();
+    set({ step: { name: 'working', task, share: 0 } });
+    const text = await attempt(code, work);
+    if (text) finish({ tone: 'problem', text, code });
+  }
+
+  function askToConfirm(offer: RestoreOffer) {
+    set({ offer });
+    finish(null);
   }
 
   return {
     step: IDLE,
-    failure: null,
-    result: null,
-    cancel: () => set({ step: IDLE, failure: null, result: null }),
+    offer: null,
+
+    startExport() {
+      dismissNotice();
+      set({ step: { name: 'exportChoice' } });
+    },
+    choosePassphrase: () => set({ step: { name: 'newPassphrase' } }),
+    cancelExport: () => finish(null),
 
     exportBackup: (passphrase) =>
       run('export', 'Reading the diary', async () => {
-        const open = systemSheetGuard();
-        const {
-          analyticsOptOut,
-          reportName,
-          toTalkAbout,
-          sessionWeekday,
-          includeNotes,
-          reportPreset,
-        } = usePreferencesStore.getState();
-        const backup: Backup = {
-          schemaVersion: 2,
-          exportedAt: currentInstant(),
-          ...(await withDatabase((sql) => readDiary(sql, showAndPause('Reading the diary')))),
-          settings: {
-            analyticsOptOut,
-            reportName,
-            toTalkAbout,
-            sessionWeekday,
-            includeNotes,
-            reportPreset,
-          },
-        };
-        let bytes = backupBytes(backup);
-        if (passphrase !== null)
-          bytes = backupBytes(await sealBackup(bytes, passphrase, showTask('Encrypting')));
-        checkBackupSize(bytes.length);
-        await open(() => shareBackupFile(backupFileName(useClockStore.getState().today), bytes));
+        const openSheet = systemSheetGuard();
+        const { bytes, contents } = await makeBackupFile(passphrase, progress);
+        const name = backupFileName(useClockStore.getState().today);
+        await openSheet(async () => isReplaced() || shareBackupFile(name, bytes));
+        const made = `Backup made ${passphrase === null ? 'without' : 'with'} a passphrase`;
         // The share sheet reports a cancel as a success, so this never says "saved".
-        set({
-          result: `Backup made: ${describeBackup(backup)}. Check that it reached the place you chose.`,
-        });
-        return IDLE;
+        const text = `${made}: ${contents}. Check that it reached the place you chose.`;
+        finish({ tone: 'done', text });
       }),
 
     pickBackup: () =>
       run('restore', 'Opening the file', async () => {
+        set({ offer: null });
         const file = await pickFile();
-        if (!file) return IDLE;
+        if (!file) return finish(null);
         const json = await jsonIn(file);
         const envelope = (await loadBackupReading()).envelopeIn(json);
-        return envelope ? { name: 'passphrase', envelope, problem: null } : confirmationFor(json);
+        if (envelope) set({ step: { name: 'passphrase', envelope, problem: null } });
+        else askToConfirm(await restoreOfferFor(json, progress));
       }),
 
     async submitPassphrase(passphrase) {
       const { step } = get();
       if (step.name !== 'passphrase') return;
       await run('restore', 'Decrypting', async () => {
-        let json: BackupJson = {};
+        const hasLocked = watchForLock();
+        let plain: Uint8Array = new Uint8Array();
         const problem = await attempt('restore', async () => {
-          const { readBackupJson } = await loadBackupReading();
-          json = readBackupJson(
-            await unsealBackup(step.envelope, passphrase, showTask('Decrypting')),
-          );
+          plain = await unsealBackup(step.envelope, passphrase, progress('Decrypting'));
         });
-        return problem ? { ...step, problem } : confirmationFor(json);
+        if (problem || hasLocked()) set({ step: { ...step, problem } });
+        else askToConfirm(await restoreOfferFor(readBackupJson(plain), progress));
       });
     },
 
     async confirmRestore() {
       const { step } = get();
       if (step.name !== 'confirm') return;
-      await run('restore', 'Restoring', async () => {
-        const device = usePreferencesStore.getState();
-        const analyticsOptOut = device.analyticsOptOut || step.backup.settings.analyticsOptOut;
-        const includeNotes = device.includeNotes && step.backup.settings.includeNotes;
-        await replaceDiary(
-          step.backup,
-          { ...device, ...step.backup.settings, analyticsOptOut, includeNotes },
-          showAndPause('Restoring'),
-        );
-        announce(`Restored ${describeBackup(step.backup)}.`);
-        return IDLE;
-      });
+      // Success replaces the diary, which starts this store afresh.
+      await run('restore', 'Restoring', () => restoreBackup(step.offer.backup, progress));
     },
+
+    cancelRestore: () => set({ step: IDLE, offer: null }),
   };
 });

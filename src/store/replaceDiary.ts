@@ -1,4 +1,4 @@
-import { inTransaction, withDatabase } from '../data/db/connection';
+import { replaceContents, withDatabase } from '../data/db/connection';
 import { compactDatabase, overwriteDiary } from '../data/repositories/diaryRepository';
 import { readItems } from '../data/repositories/itemRepository';
 import { writePreferences } from '../data/repositories/preferencesRepository';
@@ -17,7 +17,7 @@ export async function replaceDiary(
   preferences: Preferences,
   onProgress: OnProgress,
 ): Promise<void> {
-  const items = await inTransaction(async (sql) => {
+  const items = await replaceContents(async (sql) => {
     await overwriteDiary(sql, diary, onProgress);
     await writePreferences(sql, preferences);
     return readItems(sql);

@@ -1,7 +1,8 @@
 // jest-expo's own stand-ins fail silently (every digest is ""), so these really do the work.
 const crypto = require('node:crypto');
-const { connect, device } = require('./fakeDevice');
+const { device } = require('./fakeDevice');
 const { Directory, File, inScope, USERS_OWN_FILE } = require('./fakeFiles');
+const { sqlite } = require('./fakeSqlite');
 
 const isIos = () => require('react-native').Platform.OS === 'ios';
 
@@ -22,14 +23,13 @@ function binary(input) {
 }
 
 function sealedData(combined) {
-  if (typeof combined === 'string') throw new Error('Android takes bytes only');
   if (combined.length < 28) throw new Error('Too short for a nonce and a tag');
   const bytes = Buffer.from(combined);
   const formatted = (part, format) =>
     format === 'base64' ? part.toString('base64') : new Uint8Array(part);
   return {
     bytes,
-    combined: async (format) => formatted(bytes, format),
+    combined: logged('sealed.combined', (format) => formatted(bytes, format)),
     iv: async (format) => formatted(bytes.subarray(0, 12), format),
     // Its types offer `encoding`, which neither phone reads.
     ciphertext: async ({ includeTag } = {}) =>
@@ -53,18 +53,17 @@ const diaryPrivacy = {
 };
 
 module.exports = {
-  sqlite: {
-    openDatabaseAsync: logged('sqlite.open', connect),
-    defaultDatabaseDirectory: '/documents/SQLite',
-  },
+  sqlite,
 
   crypto: {
     randomUUID: () => crypto.randomUUID(),
     getRandomBytesAsync: logged('random', (count) => new Uint8Array(crypto.randomBytes(count))),
     AESEncryptionKey: { import: async (bytes) => Buffer.from(bytes) },
     AESSealedData: {
-      fromCombined: sealedData,
-      fromParts: (nonce, tagged) => sealedData(Buffer.concat([binary(nonce), binary(tagged)])),
+      fromParts(nonce, tagged) {
+        device.call('sealed.fromParts', typeof nonce, typeof tagged);
+        return sealedData(Buffer.concat([binary(nonce), binary(tagged)]));
+      },
     },
     async aesEncryptAsync(plain, key, { nonce: { length } }) {
       device.call('encrypt');

@@ -10,6 +10,7 @@ const device = {
     this.database?.close();
     Object.assign(this, {
       database: new this.SQL.Database(),
+      connection: null,
       launches: 0,
       statements: [],
       /** Called with each SQL statement before it runs. It may throw, or return a delay. */
@@ -98,33 +99,9 @@ const device = {
 
   killApp() {
     this.launches += 1;
-    Object.assign(this, { sheet: null, isPrinting: false });
+    Object.assign(this, { connection: null, sheet: null, isPrinting: false });
     this.databaseBytes();
   },
 };
 
-function connect() {
-  const launch = device.launches;
-  async function run(source, action) {
-    device.statements.push(source);
-    await device.beforeSql?.(source);
-    // A killed app's pending work never finishes.
-    return launch === device.launches ? action() : new Promise(() => {});
-  }
-  return {
-    execAsync: (source) => run(source, () => void device.database.exec(source)),
-    runAsync: (source, params) => run(source, () => void device.query(source, params)),
-    getAllAsync: (source, params) => run(source, () => device.query(source, params)),
-    getFirstAsync: (source, params) => run(source, () => device.query(source, params)[0] ?? null),
-    async isInTransactionAsync() {
-      try {
-        device.database.exec('BEGIN; ROLLBACK');
-        return false;
-      } catch {
-        return true;
-      }
-    },
-  };
-}
-
-module.exports = { device, connect };
+module.exports = { device };

@@ -34,6 +34,8 @@ async function launchStores(backup, options) {
       await app.backup.exportBackup(null);
       return JSON.parse(device.shared.at(-1).text);
     },
+    /** What the user was last told: in the restore's dialog while that is up, else in a notice. */
+    told: () => (app.backup.step.result ?? app.notice.notice)?.text ?? null,
     unlockPro: () =>
       require('../../src/store/preferencesStore').changePreferences({ proUnlocked: true }),
   };

@@ -1,16 +1,11 @@
 import { useState } from 'react';
 import { AppDialog } from '../ui/AppDialog';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Field } from '../ui/Field';
-import { PASSPHRASE_MAX } from '../../lib/limits';
-
-export const SECRET_INPUT = {
-  secureTextEntry: true,
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  limit: PASSPHRASE_MAX,
-} as const;
+import { SwitchRow } from '../ui/SwitchRow';
+import { passphraseInput } from './passphraseInput';
 
 interface Props {
   problem: string | null;
@@ -20,18 +15,23 @@ interface Props {
 
 export function PassphraseDialog({ problem, onSubmit, onCancel }: Props) {
   const [passphrase, setPassphrase] = useState('');
+  const [isShown, setIsShown] = useState(false);
   const submit = () => onSubmit(passphrase);
   return (
     <AppDialog title="This backup is encrypted" hasInput onDismiss={onCancel}>
+      <AppText color="secondary">
+        Enter the passphrase it was exported with. Capitals and spaces count.
+      </AppText>
       <Field
         label="Backup passphrase"
-        {...SECRET_INPUT}
+        {...passphraseInput(isShown)}
         autoFocus
         value={passphrase}
-        problem={problem}
+        problem={passphrase === '' ? problem : null}
         onChangeText={setPassphrase}
         onSubmitEditing={submit}
       />
+      <SwitchRow title="Show passphrase" isOn={isShown} onChange={setIsShown} />
       <ButtonRow>
         <Button title="Cancel" onPress={onCancel} />
         <Button look="primary" title="Open backup" onPress={submit} />

@@ -117,6 +117,7 @@ CREATE TABLE items (
   UNIQUE (id, kind),
   FOREIGN KEY (replaces_item_id, kind) REFERENCES items (id, kind) DEFERRABLE INITIALLY DEFERRED
 ) STRICT;
+CREATE INDEX items_by_replaced ON items (replaces_item_id, kind);
 
 CREATE TABLE entries (
   id TEXT NOT NULL UNIQUE,

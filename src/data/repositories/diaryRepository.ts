@@ -1,5 +1,5 @@
 import { slicesOf } from '../../lib/lists';
-import type { OnProgress } from '../../types/backup';
+import type { OnProgress, SaveTimes } from '../../types/backup';
 import type { DiaryTables, Entry } from '../../types/diary';
 import type { Sql } from '../db/connection';
 import { ALL_DAYS, readDayCards, readEntries, writeDayCards, writeEntries } from './cardRepository';
@@ -20,6 +20,13 @@ export async function readDiary(sql: Sql, onProgress: OnProgress): Promise<Diary
     await onProgress(entries.length / slices.length);
   }
   return { items, dayCards, entries: entries.flat(), ...(await readChainTables(sql)) };
+}
+
+export async function readSaveTimes(sql: Sql): Promise<SaveTimes> {
+  return {
+    dayCards: await sql.getAllAsync('SELECT date, updated_at AS updatedAt FROM day_cards'),
+    chains: await sql.getAllAsync('SELECT id, updated_at AS updatedAt FROM chains'),
+  };
 }
 
 /** Call inside a transaction. Unsaved work goes with the diary that it belonged to. */

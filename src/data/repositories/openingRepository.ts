@@ -1,5 +1,6 @@
 import type { OpenedDiary } from '../../types/openedDiary';
 import type { Sql } from '../db/connection';
+import { StorageFault } from '../db/storageFaults';
 import { readItems } from './itemRepository';
 import { readPreferences } from './preferencesRepository';
 import { readUnsavedKeys } from './unsavedRepository';
@@ -12,5 +13,7 @@ export async function readOpenedDiary(sql: Sql): Promise<OpenedDiary | null> {
     readUnsavedKeys(sql, 'card'),
     readUnsavedKeys(sql, 'chain'),
   ]);
+  // Taken for a first run, a diary that lost its settings row would be overwritten.
+  if (!preferences && items.length > 0) throw new StorageFault('damaged');
   return preferences && { preferences, items, unsavedKeys: { card, chain } };
 }

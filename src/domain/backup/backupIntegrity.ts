@@ -1,25 +1,40 @@
 import { groupBy } from '../../lib/lists';
-import type { DiaryTables } from '../../types/diary';
+import type { DiaryTables, Item } from '../../types/diary';
 import { fitsKind } from '../card/answerRules';
 import { labelKey, SCALE_MAX } from '../items/itemRules';
-import { damagedAt } from './backupRefusals';
+import { damagedRow } from './backupRefusals';
 
 /** A rule that a row must meet, and what to say of a row that does not. */
 type Rule<Row> = [holds: (row: Row) => boolean, otherwise: string];
 
 function unique<Row>(keyOf: (row: Row) => string, what: string): Rule<Row> {
   const seen = new Set<string>();
-  return [(row) => seen.size < seen.add(keyOf(row)).size, `repeats the ${what} of an earlier row`];
+  return [(row) => seen.size < seen.add(keyOf(row)).size, `repeats the ${what} of an earlier one`];
 }
 
 function uniqueId<Row extends { id: string }>(): Rule<Row> {
   return unique((row) => row.id, 'id');
 }
 
+/** Following what each item replaced must come to an end. */
+function hasFirstAncestor(items: Item[]): Rule<Item> {
+  const unchecked = new Map(items.map((item) => [item.id, item.replacesItemId]));
+  function ends({ id: first }: Item): boolean {
+    const line = new Set<string>();
+    for (let id: string | null | undefined = first; id; id = unchecked.get(id)) {
+      if (line.has(id)) return false;
+      line.add(id);
+    }
+    line.forEach((id) => unchecked.delete(id));
+    return true;
+  }
+  return [ends, 'is in a circle of items that replace each other'];
+}
+
 function enforce<Row>(table: keyof DiaryTables, rows: Row[], rules: Rule<Row>[]): void {
   for (const [holds, otherwise] of rules) {
     const index = rows.findIndex((row) => !holds(row));
-    if (index >= 0) throw damagedAt([table, index], otherwise);
+    if (index >= 0) throw damagedRow(table, index, otherwise);
   }
 }
 
@@ -41,6 +56,11 @@ export function checkIntegrity({
     unique((item) => (item.archived ? item.id : `${item.kind} ${labelKey(item.label)}`), 'label'),
     [(item) => item.scaleMax === SCALE_MAX[item.kind], 'has the wrong scale for its kind'],
     [(item) => item.kind === 'skill' || item.skillModule === null, 'has a module but is no skill'],
+    [
+      ({ kind, replacesItemId: id }) => id === null || kinds.get(id) === kind,
+      'replaces an item that is not in the file, or is of another kind',
+    ],
+    hasFirstAncestor(items),
   ]);
   enforce('dayCards', dayCards, [unique((card) => card.date, 'date')]);
   enforce('entries', entries, [

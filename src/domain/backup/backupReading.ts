@@ -1,70 +1,68 @@
 import type { ZodMiniType } from 'zod/mini';
+import type { Refusal } from '../../lib/refusal';
+import { formatNumber } from '../../lib/text';
 import type { Backup, OnProgress, SealedBackup } from '../../types/backup';
 import type { DiaryTables } from '../../types/diary';
+import { NO_SESSION_PREP } from '../../types/preferences';
 import { checkIntegrity } from './backupIntegrity';
-import { damaged, damagedAt, fromNewerVersion, notABackup } from './backupRefusals';
+import { isPlainBackup, type BackupJson } from './backupJson';
+import { damaged, damagedRow } from './backupRefusals';
 import { ENVELOPE_SCHEMA, HEADER_SCHEMA, ROW_SCHEMAS } from './backupSchemas';
 
 const ROWS_PER_SLICE = 5000;
 
-export type BackupJson = Record<string, unknown>;
+/** What a format 1 file is read as having. */
+const ADDED_IN_FORMAT_2: Partial<Record<keyof Backup, object>> = {
+  items: { archivedOn: null, replacesItemId: null },
+  entries: { amount: null },
+  settings: NO_SESSION_PREP,
+};
 
-function checked<T>(schema: ZodMiniType<T>, value: unknown, path: PropertyKey[] = []): T {
+function checked<T>(
+  schema: ZodMiniType<T>,
+  value: unknown,
+  refusal: (what: string) => Refusal = (what) => damaged(`it ${what}`),
+): T {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const field = result.error.issues[0]?.path ?? [];
-  throw damagedAt([...path, ...field], 'is missing or not a valid value');
-}
-
-function parseJson(bytes: Uint8Array): unknown {
-  if (bytes.length === 0) throw notABackup('it is empty');
-  try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch {
-    // The parser's own message quotes the file, so it goes no further.
-    const startsLikeBackup = new TextDecoder()
-      .decode(bytes.subarray(0, 256))
-      .trim()
-      .startsWith('{');
-    throw startsLikeBackup
-      ? damaged('it is cut short, or is no longer valid UTF-8 JSON')
-      : notABackup('it is not UTF-8 JSON text');
-  }
-}
-
-/** The JSON of a plain or an encrypted backup, in a version that this release reads. */
-export function readBackupJson(bytes: Uint8Array): BackupJson {
-  const json = parseJson(bytes);
-  if (typeof json !== 'object' || json === null || !('schemaVersion' in json)) {
-    throw notABackup('it has no schemaVersion');
-  }
-  if (Number.isInteger(json.schemaVersion) && Number(json.schemaVersion) > 2) {
-    throw fromNewerVersion();
-  }
-  return json;
+  const issue = result.error.issues[0]!;
+  const { path } = issue;
+  if (path.length === 0) throw refusal('is not valid');
+  const field = `“${path.join('.')}”`;
+  const limit = issue.code === 'custom' && issue.params?.limit;
+  throw refusal(
+    limit
+      ? `has a ${field} over the limit of ${formatNumber(limit)} characters`
+      : `has no valid ${field}`,
+  );
 }
 
 /** Null for a plain backup. */
 export function envelopeIn(json: BackupJson): SealedBackup | null {
-  const isSealed = !('items' in json) && ('cipher' in json || 'kdf' in json);
-  return isSealed ? checked(ENVELOPE_SCHEMA, json) : null;
+  return isPlainBackup(json) ? null : checked(ENVELOPE_SCHEMA, json);
 }
 
 /** Checks every row and reference. Unknown keys, lock fields and Pro are left behind. */
 export async function validateBackup(json: BackupJson, onProgress: OnProgress): Promise<Backup> {
+  function upToDate(part: keyof Backup, value: unknown): unknown {
+    const added = json.schemaVersion === 1 && ADDED_IN_FORMAT_2[part];
+    return added ? Object.assign({}, added, value) : value;
+  }
+
   async function table<Name extends keyof DiaryTables>(name: Name) {
     const rows = json[name];
-    if (!Array.isArray(rows)) throw damagedAt([name], 'is missing or not a list');
+    if (!Array.isArray(rows)) throw damaged(`its list of “${name}” is missing`);
     const valid: DiaryTables[Name][number][] = [];
+    const refusal = (what: string) => damagedRow(name, valid.length, what);
     for (const row of rows) {
-      valid.push(checked(ROW_SCHEMAS[name], row, [name, valid.length]));
+      valid.push(checked(ROW_SCHEMAS[name], upToDate(name, row), refusal));
       if (valid.length % ROWS_PER_SLICE === 0) await onProgress(valid.length / rows.length);
     }
     return valid;
   }
 
   const backup = {
-    ...checked(HEADER_SCHEMA, json),
+    ...checked(HEADER_SCHEMA, { ...json, settings: upToDate('settings', json.settings) }),
     items: await table('items'),
     dayCards: await table('dayCards'),
     entries: await table('entries'),

@@ -1,8 +1,6 @@
 import * as z from 'zod/mini';
 import { isRealDay } from '../../lib/days';
 import {
-  AMOUNT_DECIMALS,
-  AMOUNT_MAX,
   CHAIN_LINK_MAX,
   COUNT_MAX,
   LABEL_MAX,
@@ -32,7 +30,11 @@ type Shape<T> = { [Field in keyof T]-?: z.ZodMiniType<T[Field]> };
 
 const wholeNumber = (min: number, max: number) => z.int().check(z.gte(min), z.lte(max));
 const textUpTo = (limit: number) =>
-  z.string().check(z.refine((value) => !exceeds(value, limit) && value === storableText(value)));
+  z.string().check(
+    // Stops here, so that a huge text is never copied or searched.
+    z.refine((value) => !exceeds(value, limit), { abort: true, params: { limit } }),
+    z.refine((value) => value === storableText(value)),
+  );
 
 const id = z.guid();
 const day = z.string().check(z.refine(isRealDay));
@@ -40,17 +42,13 @@ const instant = z.pipe(
   z.iso.datetime({ offset: true }),
   z.transform((time) => (time.endsWith('Z') ? time : new Date(time).toISOString())),
 );
+// Format 1 set no limit on a chain's text, and no rule on a label but this one.
 const text = textUpTo(Infinity);
 const label = textUpTo(LABEL_MAX).check(
   z.refine((value) => value !== '' && value === value.trim()),
 );
 const kind = z.enum(ITEM_KINDS);
 const status = z.enum(SAVE_STATUSES);
-const amount = z.number().check(
-  z.gte(0),
-  z.lte(AMOUNT_MAX),
-  z.refine((value) => value === Number(value.toFixed(AMOUNT_DECIMALS))),
-);
 const version = z.literal([1, 2]);
 
 export const ROW_SCHEMAS: {
@@ -66,8 +64,8 @@ export const ROW_SCHEMAS: {
     sortOrder: z.int32(),
     createdAt: instant,
     skillModule: z.nullable(z.enum(SKILL_MODULES)),
-    archivedOn: z._default(z.nullable(day), null),
-    replacesItemId: z._default(z.nullable(id), null),
+    archivedOn: z.nullable(day),
+    replacesItemId: z.nullable(id),
   } satisfies Shape<Item>),
   dayCards: z.object({
     date: day,
@@ -87,7 +85,8 @@ export const ROW_SCHEMAS: {
     acted: z.nullable(z.boolean()),
     count: z.nullable(wholeNumber(0, COUNT_MAX)),
     medStatus: z.nullable(z.enum(MED_STATUSES)),
-    amount: z._default(z.nullable(amount), null),
+    // Its range is checked with the rest of the answer, against its kind.
+    amount: z.nullable(z.number()),
   } satisfies Shape<Entry>),
   chains: z.object({
     id,
@@ -117,10 +116,10 @@ export const HEADER_SCHEMA = z.object({
   exportedAt: instant,
   settings: z.object({
     analyticsOptOut: z.boolean(),
-    reportName: z._default(textUpTo(REPORT_NAME_MAX), NO_SESSION_PREP.reportName),
-    toTalkAbout: z._default(textUpTo(TOPIC_MAX), NO_SESSION_PREP.toTalkAbout),
-    sessionWeekday: z._default(z.nullable(wholeNumber(1, 7)), NO_SESSION_PREP.sessionWeekday),
-    includeNotes: z._default(z.boolean(), NO_SESSION_PREP.includeNotes),
+    reportName: textUpTo(REPORT_NAME_MAX),
+    toTalkAbout: textUpTo(TOPIC_MAX),
+    sessionWeekday: z.nullable(wholeNumber(1, 7)),
+    includeNotes: z.boolean(),
     reportPreset: z._default(z.enum(REPORT_PRESETS), NO_SESSION_PREP.reportPreset),
   }),
 } satisfies Shape<Omit<Backup, keyof DiaryTables>>);

@@ -1,19 +1,25 @@
 import { Button } from '../../components/ui/Button';
 import { Message } from '../../components/ui/Message';
+import { PageNotice } from '../../components/ui/Page';
 import { useStartupStore } from '../../store/startupStore';
+import { NoticeBanner } from '../overlays/NoticeBanner';
 import { GatePage } from './GatePage';
+import { WaysOut } from './WaysOut';
 
 export function StartupErrorScreen() {
   const failure = useStartupStore((state) => state.failure);
   const start = useStartupStore((state) => state.start);
   return (
-    <GatePage
-      title="The diary did not open"
-      subtitle="Try again, or restart the app. Do not uninstall it: that would delete the diary."
-      action={<Button look="primary" title="Retry" onPress={start} />}
-    >
-      <Message text={failure} />
-    </GatePage>
+    <PageNotice value={<NoticeBanner />}>
+      <GatePage
+        title="The diary did not open"
+        subtitle="Try again, or restart the app. Do not uninstall it: that would delete the diary."
+        action={<Button look="primary" title="Retry" onPress={start} />}
+      >
+        <Message text={failure} />
+        <WaysOut />
+      </GatePage>
+    </PageNotice>
   );
 }
 

@@ -1,19 +1,37 @@
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
+import { ExportChoiceDialog } from '../../components/settings/ExportChoiceDialog';
+import { NewPassphraseDialog } from '../../components/settings/NewPassphraseDialog';
 import { PassphraseDialog } from '../../components/settings/PassphraseDialog';
+import { RestoreDialog } from '../../components/settings/RestoreDialog';
 import { AppDialog } from '../../components/ui/AppDialog';
 import { AppText } from '../../components/ui/AppText';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { describeBackup } from '../../domain/backup/backupRules';
 import { useBackupStore } from '../../store/backupStore';
 
-export function BackupDialogs() {
-  const step = useBackupStore((state) => state.step);
-  const { submitPassphrase, confirmRestore, cancel } = useBackupStore.getState();
+interface Props {
+  unsaved: string | null;
+  /** What a restore says when it cannot count what this device would lose. */
+  warning: string;
+}
+
+export function BackupDialogs({ unsaved, warning }: Props) {
+  const { step, ...actions } = useBackupStore();
 
   switch (step.name) {
     case 'idle':
       return null;
+    case 'exportChoice':
+      return (
+        <ExportChoiceDialog
+          onWithPassphrase={actions.choosePassphrase}
+          onWithout={() => actions.exportBackup(null)}
+          onCancel={actions.cancelExport}
+        />
+      );
+    case 'newPassphrase':
+      return (
+        <NewPassphraseDialog onSubmit={actions.exportBackup} onCancel={actions.cancelExport} />
+      );
     case 'working':
       return (
         <AppDialog title={step.task}>
@@ -25,16 +43,22 @@ export function BackupDialogs() {
       );
     case 'passphrase':
       return (
-        <PassphraseDialog problem={step.problem} onSubmit={submitPassphrase} onCancel={cancel} />
+        <PassphraseDialog
+          problem={step.problem}
+          onSubmit={actions.submitPassphrase}
+          onCancel={actions.cancelRestore}
+        />
       );
     case 'confirm':
       return (
-        <ConfirmDialog
-          title="Restore this backup?"
-          body={`It holds ${describeBackup(step.backup)}.\n\nIt replaces every card, item and chain on this device, and clears any unsaved changes. Your lock and Pro stay as they are.`}
-          action="Replace my data"
-          onConfirm={confirmRestore}
-          onCancel={cancel}
+        <RestoreDialog
+          offer={step.offer}
+          unsaved={unsaved}
+          warning={warning}
+          result={step.result}
+          onExportFirst={actions.startExport}
+          onConfirm={actions.confirmRestore}
+          onCancel={actions.cancelRestore}
         />
       );
   }

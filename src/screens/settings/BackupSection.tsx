@@ -1,4 +1,3 @@
-import { ExportForm } from '../../components/settings/ExportForm';
 import { Button } from '../../components/ui/Button';
 import { Message } from '../../components/ui/Message';
 import { Panel } from '../../components/ui/Panel';
@@ -10,16 +9,16 @@ import { useCardStore } from '../../store/cardStore';
 import { useChainStore } from '../../store/chainStore';
 import { BackupDialogs } from './BackupDialogs';
 
+const DAMAGE_WARNING =
+  'The diary on this device is damaged, so the app cannot tell what the backup lacks. Anything that is not in the backup will be gone for good.';
+
 export function BackupSection() {
-  const failure = useBackupStore((state) => state.failure);
-  const result = useBackupStore((state) => state.result);
-  const { exportBackup, pickBackup } = useBackupStore.getState();
+  const startExport = useBackupStore((state) => state.startExport);
+  const pickBackup = useBackupStore((state) => state.pickBackup);
   const unsavedDays = useCardStore((state) => state.unsavedKeys);
   const unsavedChains = useChainStore((state) => state.unsavedKeys.length);
-  const unsaved = [
-    ...unsavedDays.map(shortDate),
-    ...(unsavedChains > 0 ? [counted(unsavedChains, 'chain')] : []),
-  ];
+  const chains = unsavedChains > 0 ? [counted(unsavedChains, 'chain')] : [];
+  const unsaved = [...unsavedDays.map(shortDate), ...chains].join('; ') || null;
 
   return (
     <Section
@@ -27,18 +26,11 @@ export function BackupSection() {
       hint="A lost phone means a lost diary, unless you make a backup and keep it somewhere else."
     >
       <Panel>
-        {unsaved.length > 0 && (
-          <Message
-            tone="note"
-            text={`Unsaved changes are not in a backup: ${unsaved.join('; ')}.`}
-          />
-        )}
-        <ExportForm onExport={exportBackup} />
+        <Message tone="note" text={unsaved && `Unsaved changes are not in a backup: ${unsaved}.`} />
+        <Button icon="share" title="Export backup" onPress={startExport} />
         <Button icon="download" title="Restore backup" onPress={pickBackup} />
-        <Message text={failure} />
-        <Message tone="done" text={result} />
       </Panel>
-      <BackupDialogs />
+      <BackupDialogs unsaved={unsaved} warning={DAMAGE_WARNING} />
     </Section>
   );
 }

@@ -1,39 +1,57 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
-import { damagedAt, wrongPassphrase } from '../../domain/backup/backupRefusals';
-import type { SealedBackup } from '../../types/backup';
+import { damaged, wrongPassphrase } from '../../domain/backup/backupRefusals';
+import { BACKUP_FORMAT, type SealedBackup } from '../../types/backup';
 import { deriveKey, newSalt } from './keyDerivation';
+import { sealedText } from './sealedText';
 
 const COST = { N: 2 ** 15, r: 8, p: 1 };
 const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
 
 type OnShare = (share: number) => void;
 
-async function keyFor(passphrase: string, kdf: SealedBackup['kdf'], onShare: OnShare) {
+const base64Length = (bytes: number) => 4 * Math.ceil(bytes / 3);
+
+/** The nonce fills whole base64 groups, so the text can be cut straight after it. */
+function envelopeOf(salt: string, sealed: string): SealedBackup {
+  const cut = base64Length(NONCE_BYTES);
+  return {
+    schemaVersion: BACKUP_FORMAT,
+    kdf: { name: 'scrypt', ...COST, salt },
+    cipher: { name: 'AES-256-GCM', nonce: sealed.slice(0, cut), ciphertext: sealed.slice(cut) },
+  };
+}
+
+async function keyFor(
+  passphrase: string,
+  kdf: Omit<SealedBackup['kdf'], 'name'>,
+  onShare: OnShare,
+) {
   return AESEncryptionKey.import(await deriveKey(passphrase, kdf.salt, kdf, onShare));
 }
 
-// Only bytes cross to expo-crypto: its base64 options behave differently on each platform.
+/** `checkSize` is told the size of the file to come, before any of the slow work. */
 export async function sealBackup(
   plain: Uint8Array,
   passphrase: string,
+  checkSize: (bytes: number) => void,
   onShare: OnShare,
 ): Promise<SealedBackup> {
-  const kdf = { name: 'scrypt', ...COST, salt: await newSalt() } as const;
-  const key = await keyFor(passphrase, kdf, onShare);
+  const salt = await newSalt();
+  const frame = JSON.stringify(envelopeOf(salt, '')).length;
+  checkSize(frame + base64Length(NONCE_BYTES + plain.length + TAG_BYTES));
+
+  const key = await keyFor(passphrase, { ...COST, salt }, onShare);
   const sealed = await aesEncryptAsync(plain, key, { nonce: { length: NONCE_BYTES } });
-  const combined = await sealed.combined();
-  const nonce = base64.encode(combined.subarray(0, NONCE_BYTES));
-  const ciphertext = base64.encode(combined.subarray(NONCE_BYTES));
-  return { schemaVersion: 2, kdf, cipher: { name: 'AES-256-GCM', nonce, ciphertext } };
+  return envelopeOf(salt, await sealedText(sealed));
 }
 
+// Not fromCombined, which takes no base64 on Android.
 function sealedDataOf({ nonce, ciphertext }: SealedBackup['cipher']) {
   try {
-    return AESSealedData.fromCombined(concatBytes(base64.decode(nonce), base64.decode(ciphertext)));
+    return AESSealedData.fromParts(nonce, ciphertext, TAG_BYTES);
   } catch {
-    throw damagedAt(['cipher', 'ciphertext'], 'is cut short or is not base64');
+    throw damaged('its encrypted part is cut short or was changed');
   }
 }
 

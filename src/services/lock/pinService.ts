@@ -27,6 +27,10 @@ export async function readPinRecord(): Promise<PinRecord> {
   return JSON.parse(stored);
 }
 
+export async function hasPinRecord(): Promise<boolean> {
+  return (await readSecret(RECORD_KEY)) !== null;
+}
+
 export function writePinRecord(record: PinRecord): Promise<void> {
   return writeSecret(RECORD_KEY, JSON.stringify(record));
 }

@@ -1,6 +1,7 @@
 import sample from '../../../tests/fixtures/four-weeks.json';
-import { angerDiary, TODAY } from '../../../tests/support/diaries';
+import { angerDiary, rowsOf, TODAY } from '../../../tests/support/diaries';
 import { device } from '../../../tests/support/fakeDevice';
+import { seededDevice } from '../../../tests/support/seededDevice';
 import { freezeDate, launchStores } from '../../../tests/support/stores';
 
 beforeEach(() => freezeDate(`${TODAY}T12:00:00`));
@@ -55,9 +56,10 @@ test('a restore or an erase that fails at any statement changes nothing', async 
   app.writeNote(TODAY, 'Unsaved');
   await app.idle();
 
+  await app.pick(sample);
   const failed = await failEachStatement(
-    () => app.restore(sample),
-    () => app.backup.failure,
+    () => app.backup.confirmRestore(),
+    () => app.backup.step.result.text,
   );
   expect(failed.filter((source) => source.startsWith('INSERT'))).toHaveLength(6);
   let failure;
@@ -90,6 +92,17 @@ test('a first migration that fails at any statement can be tried again', async (
   await app.startup.start();
   await app.startup.start();
   expect(app.item.items).toHaveLength(39);
+});
+
+test('the migration from format 1, failing at any statement, leaves format 1 whole', async () => {
+  device.database = new device.SQL.Database((await seededDevice(sample, { format: 1 })).bytes);
+  let app;
+  await failEachStatement(
+    async () => (app = await launchStores()),
+    () => app.startup.failure,
+  );
+  await app.startup.start();
+  expect(rowsOf(await app.exported())).toEqual(rowsOf(sample));
 });
 
 test('a later migration that fails halfway leaves the old database in place', async () => {

@@ -14,15 +14,21 @@ module.exports = {
     await this.see(/^Restored /);
   },
 
-  async exportBackup(passphrase) {
+  /** Goes as far as the last tap of an export, and resolves to the name of that button. */
+  async prepareExport(passphrase) {
     await this.tab('Settings');
-    if (passphrase) {
-      await this.tap('Encrypt with a passphrase', 'switch');
-      await this.type('Passphrase', passphrase);
-      await this.type('Repeat passphrase', passphrase);
-    }
-    const text = await this.exportedText(() => this.tap('Export backup'));
-    await this.see(/^Backup made/);
+    await this.tap('Export backup');
+    if (!passphrase) return 'Export without a passphrase';
+    await this.tap('Export with a passphrase');
+    await this.type('Passphrase', passphrase);
+    await this.type('Repeat passphrase', passphrase);
+    return 'Encrypt and export';
+  },
+
+  async exportBackup(passphrase) {
+    const button = await this.prepareExport(passphrase);
+    const text = await this.exportedText(() => this.tap(button));
+    await this.see(passphrase ? /^Backup made with a/ : /^Backup made without a/);
     return JSON.parse(text);
   },
 };

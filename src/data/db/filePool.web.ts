@@ -1,0 +1,23 @@
+// Metro hands this to expo-sqlite's web worker in place of its own file pool, which lets the
+// browser's exceptions fly through SQLite's C code. After one, such as a full disk's, the connection
+// is wrecked until a reload. Told by a result code, SQLite rolls back and carries on.
+import { AccessHandlePoolVFS as ThrowingPool } from 'expo-sqlite-file-pool';
+
+const SQLITE_IOERR = 10;
+const SQLITE_FULL = 13;
+
+const FILE_CALLS = ['jRead', 'jWrite', 'jTruncate', 'jSync', 'jFileSize', 'jClose', 'jDelete'];
+
+for (const name of FILE_CALLS) {
+  const call = ThrowingPool.prototype[name]!;
+  ThrowingPool.prototype[name] = function (...args) {
+    try {
+      return call.apply(this, args);
+    } catch (error) {
+      const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
+      return isFull ? SQLITE_FULL : SQLITE_IOERR;
+    }
+  };
+}
+
+export const AccessHandlePoolVFS = ThrowingPool;
