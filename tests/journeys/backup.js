@@ -11,9 +11,9 @@ module.exports = (test) => {
     const encrypt = await app.prepareExport('correct horse ');
     await app.tap(encrypt);
     await app.see(/^Remove the space at the end/);
-    expect(app.field('Passphrase').props.secureTextEntry).toBe(true);
+    expect((await app.field('Passphrase')).props.secureTextEntry).toBe(true);
     await app.tap('Show passphrase', 'switch');
-    expect(app.field('Passphrase').props.secureTextEntry).toBe(false);
+    expect((await app.field('Passphrase')).props.secureTextEntry).toBe(false);
     await app.type('Passphrase', 'correct horse');
     await app.tap(encrypt);
     await app.see('The two passphrases are not the same.');

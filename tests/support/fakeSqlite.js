@@ -65,6 +65,7 @@ const sqlite = {
 
 /** Lets the file grow by so many pages and no more. SQLite itself then reports a full disk. */
 function limitFreePages(pages) {
+  device.query('VACUUM');
   const [{ page_count: used }] = device.query('PRAGMA page_count');
   device.query(`PRAGMA max_page_count = ${used + pages}`);
 }
