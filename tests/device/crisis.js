@@ -9,9 +9,9 @@ module.exports = (appTest) => {
     await app.launch();
     await app.see('The diary did not open');
     await app.tap('Crisis help');
-    expect(app.screen.getByLabelText('Help is available now').props).toMatchObject({
-      accessibilityViewIsModal: true,
-    });
+    expect(app.screen.getByLabelText('Help is available now').props.accessibilityViewIsModal).toBe(
+      true,
+    );
     for (const name of ['Call 911', 'Call 988', 'Text 988', 'Text HOME to 741741'])
       await app.tap(name);
     expect(device.callsTo('openURL').flat()).toEqual([

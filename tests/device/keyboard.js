@@ -20,7 +20,7 @@ module.exports = (appTest) => {
 
     await app.act(() => bar.props.onLayout({ nativeEvent: { layout: { height: 120 } } }));
     const notes = await app.field('Notes');
-    expect(notes.props).toMatchObject({ multiline: true, scrollEnabled: false });
+    expect([notes.props.multiline, notes.props.scrollEnabled]).toEqual([true, false]);
     expect(around(notes, (props) => props.bottomOffset).props.bottomOffset).toBeGreaterThan(120);
 
     await app.tap('Crisis help');
