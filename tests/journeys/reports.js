@@ -1,6 +1,7 @@
 const sample = require('../fixtures/four-weeks.json');
 const personal = require('../fixtures/personal-card.json');
 const { angerDiary } = require('../support/diaries');
+const { device } = require('../support/fakeDevice');
 
 const THURSDAY = '2027-01-07T17:00:00Z';
 
@@ -76,7 +77,34 @@ module.exports = (test) => {
       await app.tap('Back');
     });
     await app.expectFigure('Anger', 'average 3.0 over 3 answered days');
-    await app.see('Ready to share · Notes in, chains out');
+    await app.see('Nothing to review · Notes in, chains out');
+  });
+
+  test('a key draws no row again, and opening a row draws only that one', async (app, expect) => {
+    await app.startWith(sample);
+    await app.tab('Reports');
+    await app.expectFigure('Sadness', 'average');
+    const drawn = jest.spyOn(require('../../src/domain/report/markPaths'), 'markPaths');
+    await app.type('To talk about', 'S');
+    await app.openRow('Sadness');
+    expect(drawn).toHaveBeenCalledTimes(1);
+  });
+
+  test('a topic that was not stored says so, and Share PDF shows that it is working', async (app) => {
+    await app.startWith(angerDiary({ 0: 2 }));
+    await app.tab('Reports');
+    await app.field('To talk about');
+    device.failSql(/^BEGIN/);
+    await app.type('To talk about', 'Saturday');
+    await app.see(/^Could not save/);
+    await app.tap('Retry');
+    await app.dontSee(/^Could not save/);
+
+    await app.tap('Preview');
+    device.holdsSheets = true;
+    await app.tap('Share PDF');
+    await app.find('button', 'Share PDF', { busy: true });
+    await app.find('button', 'Print', { disabled: true });
   });
 
   test('a range across a clock change is the dates picked', async (app) => {

@@ -25,6 +25,7 @@ interface Props {
 export function FigureRow({ row, days, columns, Chart }: Props) {
   const [isOpen, setIsOpen] = useState(false);
   const { title, kind, current, change } = row;
+  const hasLongWord = LONG_WORD.test(title);
   const marks = <DayMarks row={row} width={columns.daysWidth} />;
   const figure = ({ lead, rest }: Figure) => (
     <AppText style={[columns.figure, styles.number]}>
@@ -39,12 +40,12 @@ export function FigureRow({ row, days, columns, Chart }: Props) {
         aria-label={`${title}, ${KIND_WORDS[kind].one}: ${current.spoken}. Change: ${change.spoken}`}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
-        style={[columns.line, styles.row, columns.daysAreBelow && styles.twoLines]}
+        style={[columns.line, styles.row, (columns.daysAreBelow || hasLongWord) && styles.twoLines]}
       >
         <AppText
           variant="item"
           color={isOpen ? kindColors[kind] : 'text'}
-          style={[columns.name, LONG_WORD.test(title) && styles.wholeLine]}
+          style={[columns.name, hasLongWord && styles.wholeLine]}
         >
           {title}
         </AppText>

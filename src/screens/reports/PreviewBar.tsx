@@ -30,7 +30,7 @@ export function PreviewBar() {
       >
         {looseEnds && (
           <AppText variant="small" color={hasUnsavedWork(looseEnds) ? 'amber' : 'text'}>
-            {wordLooseEnds(looseEnds) ?? 'Ready to share'} ·{' '}
+            {wordLooseEnds(looseEnds) ?? 'Nothing to review'} ·{' '}
           </AppText>
         )}
         {wordIncluded({ includeNotes, includeChains })}

@@ -10,7 +10,7 @@ import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { datedChainTitle } from '../../domain/report/looseEnds';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { shortRange } from '../../lib/dayLabels';
+import { rangeWithYear } from '../../lib/dayLabels';
 import { counted } from '../../lib/text';
 import { usePrepStore } from '../../store/prepStore';
 import { useReportStore } from '../../store/reportStore';
@@ -21,7 +21,7 @@ import { PrepField } from './PrepField';
 const inPeriod = (count: number, noun: string) =>
   `${count === 0 ? `No ${noun}s` : counted(count, noun)} in this period`;
 
-function Options({ report: { days, chains } }: { report: Report }) {
+function Options({ report: { days, chains, current } }: { report: Report }) {
   const includeNotes = usePrepStore((state) => state.includeNotes);
   const choose = usePrepStore((state) => state.choose);
   const hasChains = useReportStore((state) => state.chainsOnFor !== null);
@@ -29,7 +29,7 @@ function Options({ report: { days, chains } }: { report: Report }) {
   const notes = days.filter((day) => day.note.trim() !== '').length;
 
   return (
-    <Section title="On the report">
+    <Section title="On the report" hint={rangeWithYear(current)}>
       <Panel>
         <PrepField field="reportName" label="Name or initials" placeholder="Optional" />
         <SwitchRow
@@ -66,7 +66,7 @@ export function ReportReviewScreen() {
     <>
       <BackButton onPress={navigation.goBack} />
       <AppText role="heading" variant="row">
-        Review{reading && `: ${shortRange(reading.report.current)}`}
+        Review
       </AppText>
     </>
   );
