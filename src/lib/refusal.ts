@@ -1,2 +1,2 @@
-/** An expected "no", worded for the user. Its message never quotes the diary. */
+/** An expected "no", worded for the user. It may name an item, so it is shown and never recorded. */
 export class Refusal extends Error {}

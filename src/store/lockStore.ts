@@ -3,6 +3,7 @@ import { timeAway, wasAwayTooLong, type Moment } from '../domain/lock/lockRules'
 import { currentMoment } from '../services/device/clockService';
 import { closeSystemSheets, setScreenProtected } from '../services/device/screenProtection';
 import { attemptOrNotify } from './attempt';
+import { useDiaryLifetime } from './diaryLifetime';
 import { usePreferencesStore } from './preferencesStore';
 
 /** Whether the owner is still here. It belongs to the device, so it outlives a restore. */
@@ -58,8 +59,12 @@ export const useLockStore = create<LockState>()((set, get) => ({
     attemptOrNotify('protection', () => setScreenProtected(isProtected)),
 }));
 
-/** Call before a slow step. The result says whether the diary has locked since. */
+/** Call before a slow step. The result says whether the diary has locked, or been replaced, since. */
 export function watchForLock(): () => boolean {
   const { longAbsences } = useLockStore.getState();
-  return () => hasLock() && useLockStore.getState().longAbsences !== longAbsences;
+  const { generation } = useDiaryLifetime.getState();
+  // An erase takes the lock away, and must not make it seem that the diary never locked.
+  return () =>
+    useDiaryLifetime.getState().generation !== generation ||
+    (hasLock() && useLockStore.getState().longAbsences !== longAbsences);
 }

@@ -78,3 +78,13 @@ test('with secure storage full, the right PIN says to free space, and works afte
   await app.pin.unlockWithPin('2580');
   expect([app.lock.isUnlocked, app.pin.problem]).toEqual([true, null]);
 });
+
+test('a report that is ready only after a lock and an erase is never handed out', async () => {
+  const app = await lockedStores();
+  const open = require('../systemSheetGuard').systemSheetGuard();
+  await leaveDuring(app, HOUR, () => {});
+  await app.erase.eraseEverything();
+  const showSheet = jest.fn();
+  await expect(open(showSheet)).rejects.toThrow(/locked before the file was ready/);
+  expect(showSheet).not.toHaveBeenCalled();
+});
