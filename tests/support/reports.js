@@ -1,7 +1,7 @@
 const { buildReport } = require('../../src/domain/report/buildReport');
 const { TODAY } = require('./diaries');
 
-const byDate = (rows) => [...rows].sort((a, b) => (a.date < b.date ? -1 : +(a.date > b.date)));
+const byDate = (rows) => [...rows].sort((a, b) => a.date.localeCompare(b.date));
 
 function inFormat2({ items, entries }) {
   return {

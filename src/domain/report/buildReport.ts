@@ -55,7 +55,7 @@ function rowOf(one: Tracked, days: ReportDay[], current: Coverage, previous: Cov
   const cells = dayCells(kind, days, entries);
   const before = periodOf(entriesIn(previous, one.entries), previous);
   const figures = itemFigures(kind, periodOf(entries, current), before);
-  return { itemId, kind, title: titleOf(one, entries), cells, axis: AXES[kind](cells), ...figures };
+  return { itemId, kind, title: titleOf(one, current), cells, axis: AXES[kind](cells), ...figures };
 }
 
 function sectionsOf(rows: ReportRow[]): ReportSection[] {
@@ -66,11 +66,10 @@ function sectionsOf(rows: ReportRow[]): ReportSection[] {
 }
 
 function previousOnly(one: Tracked, previous: Coverage): PreviousOnly[] {
-  const entries = entriesIn(previous, one.entries);
-  const period = periodOf(entries, previous);
+  const period = periodOf(entriesIn(previous, one.entries), previous);
   if (period.answers.length === 0) return [];
   const { spoken } = KIND_FIGURES[one.item.kind].measure(period).figure;
-  return [{ itemId: one.item.id, text: `${withKind(titleOf(one, entries), one)} ${spoken}` }];
+  return [{ itemId: one.item.id, text: `${withKind(titleOf(one, previous), one)} ${spoken}` }];
 }
 
 /** Everything that the Reports tab and the document show. They only lay it out. */

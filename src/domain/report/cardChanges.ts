@@ -1,7 +1,7 @@
 import { isWithin } from '../../lib/days';
 import type { Day, DayRange } from '../../types/diary';
 import type { CardChange } from '../../types/report';
-import { isolated, nameChanges, withKind, type Tracked } from './itemNames';
+import { isolated, withKind, type Tracked } from './itemNames';
 
 interface Context {
   range: DayRange;
@@ -15,7 +15,7 @@ function nameAt(one: Tracked, end: 0 | -1): string {
 }
 
 function renamed(one: Tracked, { range, nameDay }: Context): CardChange | null {
-  const changes = nameChanges(one.entries);
+  const changes = one.namings;
   // The name that the period opens with may have been recorded in the period before.
   const first = changes.findIndex(({ date }, index) => index > 0 && date >= range.start);
   if (first < 0) return null;

@@ -6,7 +6,6 @@ import { isAnswered } from '../card/answerRules';
 import { MED_WORDS, wordActed, wordAnswer } from '../card/answerWording';
 
 export const HIGH_RATING = 4;
-export const UNANSWERED_SIGN = '–';
 export const USED_SIGN = '✓';
 const AXIS_STEPS_MAX = 5;
 
@@ -14,7 +13,12 @@ const BLANK = { text: '', level: null, mark: 'none', emphasis: 'quiet' } as cons
 const NO_CARD: DayCell = { ...BLANK, state: 'noCard', spoken: 'no card' };
 const NOT_ON_CARD: DayCell = { ...BLANK, state: 'notOnCard', spoken: 'not on the card' };
 const NOT_USED: DayCell = { ...BLANK, state: 'unanswered', spoken: 'not checked' };
-const NOT_ANSWERED: DayCell = { ...NOT_USED, text: UNANSWERED_SIGN, spoken: 'not answered' };
+const NOT_ANSWERED: DayCell = { ...NOT_USED, text: '–', spoken: 'not answered' };
+
+/** An unchecked skill has none. */
+export function hasEntry(cell: DayCell): boolean {
+  return cell.state === 'answered' || cell === NOT_ANSWERED;
+}
 
 type Look = Pick<DayCell, 'text' | 'level' | 'mark' | 'emphasis'>;
 

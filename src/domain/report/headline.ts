@@ -42,8 +42,9 @@ const KINDS = {
 };
 
 /** An item left blank must never read as all clear. */
-function nothingFound(quietAnswer: string, answered: number): Finding {
+function nothingFound(quietAnswer: string, answered: number, periodLength: number): Finding {
   if (answered === 0) return { text: 'not answered', emphasis: 'plain' };
+  if (periodLength === 1) return { text: quietAnswer, emphasis: 'quiet' };
   const days =
     ['the 1 answered day', 'both answered days'][answered - 1] ?? `all ${answered} answered days`;
   return { text: `${quietAnswer} on ${days}`, emphasis: 'quiet' };
@@ -54,12 +55,11 @@ function linesIn(range: DayRange, items: Tracked[], which: 'all' | 'found'): Hea
   const linesOf = (kind: keyof typeof KINDS) =>
     items.flatMap((one): HeadlineLine[] => {
       if (one.item.kind !== kind) return [];
-      const entries = entriesIn(range, one.entries);
-      const answers = entries.filter(isAnswered);
+      const answers = entriesIn(range, one.entries).filter(isAnswered);
       const found = KINDS[kind].find(answers, periodLength);
       if (!found && which === 'found') return [];
-      const finding = found ?? nothingFound(KINDS[kind].quietAnswer, answers.length);
-      return [{ itemId: one.item.id, title: titleOf(one, entries), ...finding }];
+      const finding = found ?? nothingFound(KINDS[kind].quietAnswer, answers.length, periodLength);
+      return [{ itemId: one.item.id, title: titleOf(one, range), ...finding }];
     });
   return { behaviors: linesOf('target'), urges: linesOf('urge') };
 }

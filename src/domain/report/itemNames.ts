@@ -1,10 +1,13 @@
 import { monthAndDay } from '../../lib/dayLabels';
-import type { Entry, Item } from '../../types/diary';
+import type { DayRange, Entry, Item } from '../../types/diary';
+import { entriesIn } from './periods';
 
 /** An item with its entries on all the days that a report reads, in date order. */
 export interface Tracked {
   item: Item;
   entries: Entry[];
+  /** The entries at which the recorded name changes, the first one too. */
+  namings: Entry[];
   /** What tells it from another of its kind that went by the same name. Often empty. */
   distinction: string;
 }
@@ -16,8 +19,7 @@ export function isolated(name: string): string {
   return RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name;
 }
 
-/** The entries at which the recorded name changes, the first one too. */
-export function nameChanges(entries: Entry[]): Entry[] {
+function nameChanges(entries: Entry[]): Entry[] {
   return entries.filter(
     (entry, index) => entry.labelSnapshot !== entries[index - 1]?.labelSnapshot,
   );
@@ -32,7 +34,8 @@ export function tracked(items: Item[], entriesByItem: Map<string, Entry[]>): Tra
   const usersOfName = new Map<string, Set<Item>>();
   const all = items.map((item) => {
     const entries = entriesByItem.get(item.id) ?? [];
-    const names = nameChanges(entries).map((entry) => entry.labelSnapshot);
+    const namings = nameChanges(entries);
+    const names = namings.map((entry) => entry.labelSnapshot);
     const shownNames = names.length > 0 || item.archived ? names : [item.label];
     const namesakes = shownNames.map((name) => {
       const key = `${item.kind} ${name.toLowerCase()}`;
@@ -40,25 +43,27 @@ export function tracked(items: Item[], entriesByItem: Map<string, Entry[]>): Tra
       usersOfName.set(key, users.add(item));
       return users;
     });
-    return { item, entries, names, namesakes };
+    return { item, entries, namings, names, namesakes };
   });
 
   const given = new Map<Item, string>();
-  return all.map(({ item, entries, names, namesakes }) => {
-    if (namesakes.every((users) => users.size === 1)) return { item, entries, distinction: '' };
+  return all.map(({ item, entries, namings, names, namesakes }) => {
+    if (namesakes.every((users) => users.size === 1))
+      return { item, entries, namings, distinction: '' };
     const fate = whatBecameOf(item, names);
     const alike = new Set(
       namesakes.flatMap((users) => [...users]).filter((other) => given.get(other) === fate),
     );
     given.set(item, fate);
     const distinction = alike.size > 0 ? `${fate} #${alike.size + 1}`.trim() : fate;
-    return { item, entries, distinction };
+    return { item, entries, namings, distinction };
   });
 }
 
-/** The names that `shown` were recorded under: the first and the last, when they differ. */
-export function titleOf({ item, distinction }: Tracked, shown: Entry[]): string {
-  const names = nameChanges(shown).map((entry) => entry.labelSnapshot);
+/** The names recorded in `range`: the first and the last, when they differ. */
+export function titleOf({ item, entries, namings, distinction }: Tracked, range: DayRange): string {
+  const shown = namings.length > 1 ? nameChanges(entriesIn(range, entries)) : namings;
+  const names = shown.map((entry) => entry.labelSnapshot);
   let first = names[0] ?? item.label;
   let last = names.at(-1) ?? item.label;
   // A day filled in late, or a rename undone, leaves the other name in the middle.

@@ -18,7 +18,17 @@ const BAR_HEIGHT_MIN = 2;
 
 const short = (length: number) => Math.round(length * 10) / 10;
 
-/** Every shape is drawn from the middle of its day's top edge. */
+let last = { count: 0, width: 0, starts: [] as string[] };
+
+/** Every shape is drawn from the middle of its day's top edge. Row after row asks for the same. */
+function dayStarts(count: number, width: number): string[] {
+  if (last.count !== count || last.width !== width) {
+    const start = (_: unknown, day: number) => `M${short(((day + 0.5) * width) / count)} 0`;
+    last = { count, width, starts: Array.from({ length: count }, start) };
+  }
+  return last.starts;
+}
+
 function bar(width: number, height: number, rowHeight: number): string {
   return `m${-width / 2} ${rowHeight}v${-short(height)}h${width}V${rowHeight}z`;
 }
@@ -61,13 +71,14 @@ export function markPaths(cells: Marked[], max: number, width: number, height: n
     }
   }
 
+  const starts = dayStarts(cells.length, width);
   const known = new Map<Marked, Partial<MarkPaths>>();
   const paths = { soft: '', solid: '', outline: '' };
   cells.forEach((cell, index) => {
     if (cell.mark === 'none') return;
     let shapes = known.get(cell);
     if (!shapes) known.set(cell, (shapes = shapesOf(cell)));
-    const start = `M${short((index + 0.5) * step)} 0`;
+    const start = starts[index]!;
     if (shapes.soft) paths.soft += start + shapes.soft;
     if (shapes.solid) paths.solid += start + shapes.solid;
     if (shapes.outline) paths.outline += start + shapes.outline;

@@ -23,8 +23,24 @@ export function earlierRange({ range, today, isCustom }: ReportRequest): DayRang
   return { start, end: shiftDay(range.start, -1) };
 }
 
+/** The first index whose entry `isPast`, found by halving. */
+function firstIndex(entries: Entry[], isPast: (date: Day) => boolean): number {
+  let low = 0;
+  let high = entries.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isPast(entries[middle]!.date)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** The entries must be in date order. */
 export function entriesIn({ start, end }: DayRange, entries: Entry[]): Entry[] {
-  return entries.filter(({ date }) => date >= start && date <= end);
+  return entries.slice(
+    firstIndex(entries, (date) => date >= start),
+    firstIndex(entries, (date) => date > end),
+  );
 }
 
 export function reportDays(range: DayRange, source: ReportSource): ReportDay[] {

@@ -1,7 +1,8 @@
 import { slicesOf } from '../../lib/lists';
 import type { ReportDay, ReportSection, Week } from '../../types/report';
+import { hasEntry } from './dayCells';
 import { titleOf, type Tracked } from './itemNames';
-import { entriesIn, WEEK } from './periods';
+import { WEEK } from './periods';
 
 /** Consecutive 7-day tables from the first date, each with the items and names of its own days. */
 export function weeklyTables(
@@ -14,20 +15,15 @@ export function weeklyTables(
 
   return slicesOf(days, WEEK).map((weekDays, index) => {
     const range = { start: weekDays[0]!.date, end: weekDays.at(-1)!.date };
-    const weekSections = sections.map(({ kind, title, caption, rows }) => ({
-      kind,
-      title,
-      caption,
-      rows: rows.flatMap(({ itemId, cells }) => {
-        const one = itemsById.get(itemId)!;
-        const entries = entriesIn(range, one.entries);
-        if (entries.length === 0) return [];
-        return {
-          title: titleOf(one, entries),
-          cells: cells.slice(index * WEEK, (index + 1) * WEEK),
-        };
-      }),
-    }));
+    const weekSections = sections.map(({ kind, title, caption, rows }) => {
+      const weekRows = [];
+      for (const row of rows) {
+        const cells = row.cells.slice(index * WEEK, (index + 1) * WEEK);
+        if (cells.some(hasEntry))
+          weekRows.push({ title: titleOf(itemsById.get(row.itemId)!, range), cells });
+      }
+      return { kind, title, caption, rows: weekRows };
+    });
     return {
       ...range,
       days: weekDays,

@@ -1,16 +1,16 @@
 import { counted } from '../../../lib/text';
-import type { Figure, Report, ReportRow } from '../../../types/report';
+import type { DocumentOptions, Figure, Report, ReportRow } from '../../../types/report';
 import { signOf } from '../fractions';
 import { dayCellHtml, dayHeaders, notesRow } from './dayColumns';
 import { MARKS, markCells, markHeader, STATUS_MARKS } from './markColumn';
 import { html, typed, type Content, type Markup } from './markup';
-import { SHEET } from './pageFit';
-import { TABLE_TITLE, tableHeight, tableParts, type Section } from './tableParts';
+import { shareOf, SHEET } from './pageFit';
+import { rowStyle, tableHeight, tableParts, type Section } from './tableParts';
+import { tableTitle } from './titles';
 
 const FIGURE_WIDTH = 54;
-const DAY_WIDTH = MARKS.width / 7;
-/** A few days need not be spread over the width of seven. */
-const DAY_WIDTH_MAX = 1.5 * DAY_WIDTH;
+/** A few days are not spread over the width of seven, nor left far from their names. */
+const FEW_DAYS = { dayWidth: 75, leastWidth: 280 };
 
 /** How the days are shown: a column each for a week, or one column of marks. */
 interface Days {
@@ -30,7 +30,7 @@ function figureCells(figures: Shown[]): Markup[] {
 }
 
 function daysWidth({ days }: Report): number {
-  return Math.min(MARKS.width, days.length * DAY_WIDTH_MAX);
+  return Math.min(MARKS.width, Math.max(FEW_DAYS.leastWidth, days.length * FEW_DAYS.dayWidth));
 }
 
 function nameWidth(report: Report): number {
@@ -79,26 +79,26 @@ export function cardTableHeight(report: Report): number {
 
 /**
  * The diary card and its comparison in one table. It starts in the `room` left on page one, whose
- * heading is its title, and goes on under `title`.
+ * heading is its title.
  */
 export function cardTableHtml(
   report: Report,
-  includeNotes: boolean,
-  room: number,
-  title: Markup,
+  { name, includeNotes }: DocumentOptions,
+  { room, spare }: { room: number; spare: number },
 ): Markup {
   const days = report.weeks.length > 0 ? asMarks(report) : asColumns(report, includeNotes);
   const columns = [...days.widths, FIGURE_WIDTH, FIGURE_WIDTH, FIGURE_WIDTH].map(
-    (width) => html`<col style="width:${width.toFixed(1)}px">`,
+    (width) => html`<col style="width:${shareOf(width)}">`,
   );
   const header = html`<colgroup><col>${columns}</colgroup><thead><tr><td></td>${days.header}
-<th scope="col" class="figure">This period</th><th scope="col" class="figure">Before<small>${counted(report.days.length, 'day')}</small></th><th scope="col" class="figure">Change</th></tr></thead>`;
+<th scope="col" class="figure">This period</th><th scope="col" class="figure">Before <small>${counted(report.days.length, 'day')}</small></th><th scope="col" class="figure">Change</th></tr></thead>`;
 
-  const later = SHEET.height - TABLE_TITLE;
+  const title = tableTitle('Diary card, continued', name, report.current);
+  const later = SHEET.height - title.height;
   const parts = tableParts(report.sections, nameWidth(report), { first: room, later });
   return html`${parts.map((sections, index) => {
-    const table = html`<table class="card">${header}${index === 0 && days.firstRows}${sections.map((section) => sectionHtml(section, days))}${index === parts.length - 1 && days.lastRows}</table>`;
+    const table = html`<table class="card" style="${rowStyle(report.sections, spare)}">${header}${index === 0 && days.firstRows}${sections.map((section) => sectionHtml(section, days))}${index === parts.length - 1 && days.lastRows}</table>`;
     // Should the first part outgrow its estimate, it must spill over and not leave page one.
-    return index === 0 ? table : html`<div class="whole">${title}${table}</div>`;
+    return index === 0 ? table : html`<div class="whole">${title.markup}${table}</div>`;
   })}`;
 }

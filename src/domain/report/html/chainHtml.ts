@@ -1,10 +1,15 @@
 import { shortDate } from '../../../lib/dayLabels';
 import type { StoredChain } from '../../../types/chain';
+import type { Report } from '../../../types/report';
 import { CHAIN_SECTION_TITLES, chainTitle, type ChainSection } from '../../chains/chainWording';
 import { html, labelled, passage, typed, type Markup } from './markup';
+import { LINE } from './pageFit';
+import type { Piece } from './pageFlow';
+import { tableTitle } from './titles';
 
 /** A chain with less markup than this takes well under half a page, so it is kept whole. */
 const SHORT_CHAIN = 2400;
+const USUAL_CHAIN_HEIGHT = 16 * LINE;
 
 function chainHtml(chain: StoredChain, heading: Markup | false): Markup {
   const section = (name: ChainSection) =>
@@ -20,8 +25,12 @@ ${section('consequences')}${section('solutionSkills')}${section('differentRespon
 <h3>${typed(chainTitle(chain))} <small>${date && shortDate(date)}${target !== null && html` · ${typed(target)}`}</small></h3></div>${body}</section>`;
 }
 
-export function chainsHtml(chains: StoredChain[], heading: Markup): Markup {
-  if (chains.length === 0)
-    return html`<p class="remark">No completed chain is dated in this period.</p>`;
-  return html`${chains.map((chain, index) => chainHtml(chain, index === 0 && heading))}`;
+export function chainsPiece({ chains, current }: Report, name: string): Piece {
+  const title = tableTitle('Behavior chains', name, current).markup;
+  const markup =
+    chains.length > 0
+      ? html`${chains.map((chain, index) => chainHtml(chain, index === 0 && title))}`
+      : html`<p class="remark">No completed chain is dated in this period.</p>`;
+  const start = chains.length > 0 ? USUAL_CHAIN_HEIGHT : 2 * LINE;
+  return { start, height: start * Math.max(1, chains.length), draw: () => markup };
 }

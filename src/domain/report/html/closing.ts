@@ -1,42 +1,53 @@
 import { shortRange } from '../../../lib/dayLabels';
+import { USEFULNESS_MAX } from '../../../lib/limits';
 import type { ItemKind } from '../../../types/diary';
 import type { Report } from '../../../types/report';
-import { USEFULNESS_SCALE } from '../../card/answerWording';
-import { HIGH_RATING, UNANSWERED_SIGN, USED_SIGN } from '../dayCells';
-import { sampleMark } from './markColumn';
+import { USED_SIGN } from '../dayCells';
+import { MARK_LEGEND } from './markColumn';
 import { html, type Markup } from './markup';
+import { joined, LINE, NOTHING, SHEET, textHeight, type Block } from './pageFit';
 
-const { max, high } = USEFULNESS_SCALE;
+const GAP = 4;
+const NO_CARDS = 'No card was filled in on these days.';
 
-const MARK_KEYS = html`${sampleMark('bar', 'plain', 0.5)} the day’s rating or amount, ${sampleMark('bar', 'strong')} ${HIGH_RATING} or more, ${sampleMark('dash', 'quiet')} 0 or No, gap: no answer. ${sampleMark('dot', 'flagged')} acted on. ${sampleMark('dot', 'quiet')} complete, taken or used; ${sampleMark('halfRing', 'strong')} draft or partly taken; ${sampleMark('ring', 'strong')} no card or not taken. `;
+function paragraph(words: string, markup: Markup): Block {
+  return { markup, height: GAP + textHeight(words, SHEET.width) };
+}
 
-function legend({ sections, weeks, previous, current }: Report, includeNotes: boolean): Markup {
+function remark(title: string, parts: { text: string }[], separator: string, end: string): Block {
+  if (parts.length === 0) return NOTHING;
+  const text = parts.map((part) => part.text).join(separator) + end;
+  return paragraph(`${title}: ${text}`, html`<p class="remark"><b>${title}:</b> ${text}</p>`);
+}
+
+/** Explains only what this report holds. */
+function legend({ sections, previous, current }: Report, includeNotes: boolean): Block {
   const has = (...kinds: ItemKind[]) => sections.some((section) => kinds.includes(section.kind));
-  const sentences = [
-    sections.length > 0 && `${UNANSWERED_SIGN} not answered.`,
-    has('urge', 'emotion') && 'Ratings are the day’s highest.',
-    has('skill') &&
-      `${USED_SIGN} 5/${max}: used, with the writer’s own rating (${max} ${high}), not the code of paper cards.`,
+  const text = [
+    `Before (${shortRange(previous)}): ${previous.text}.`,
     current.draftDays.length > 0 && 'Drafts count.',
+    has('urge', 'emotion') && 'Ratings are the day’s highest.',
+    sections.length > 0 && 'A dash means not answered.',
     has('target', 'medication', 'skill') && 'pts: change in the percentage of days.',
-    `Before, ${shortRange(previous)}: ${previous.text}.`,
+    has('skill') &&
+      `${USED_SIGN}\u00a05/${USEFULNESS_MAX}: the writer’s own rating of usefulness, not the paper card’s code.`,
     !includeNotes && 'Notes were left out.',
     'Self-tracking, not medical advice, diagnosis or treatment.',
-  ];
-  return html`<p class="legend whole">${weeks.length > 0 && MARK_KEYS}${sentences.filter(Boolean).join(' ')}</p>`;
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return paragraph(text, html`<p class="legend whole">${text}</p>`);
 }
 
-function remark(
-  title: string,
-  parts: { text: string }[],
-  separator: string,
-  end: string,
-): Markup | false {
-  if (parts.length === 0) return false;
-  return html`<p class="remark"><b>${title}:</b> ${parts.map((part) => part.text).join(separator)}${end}</p>`;
-}
-
-export function closingHtml(report: Report, includeNotes: boolean): Markup {
-  return html`${remark('Only in the period before', report.previousOnly, '; ', '.')}
-${remark('Card changes', report.cardChanges, ' ', '')}${legend(report, includeNotes)}`;
+export function closingOf(report: Report, includeNotes: boolean): Block {
+  const hasMarks = report.weeks.length > 0 && report.current.logged > 0;
+  return joined(
+    report.current.logged === 0
+      ? paragraph(NO_CARDS, html`<p class="remark">${NO_CARDS}</p>`)
+      : NOTHING,
+    remark('Only in the period before', report.previousOnly, '; ', '.'),
+    remark('Card changes', report.cardChanges, ' ', ''),
+    hasMarks ? { markup: MARK_LEGEND, height: GAP + 2 * LINE } : NOTHING,
+    legend(report, includeNotes),
+  );
 }

@@ -1,7 +1,11 @@
-import { weekdayAndDay } from '../../../lib/dayLabels';
+import { dayNumber, shortWeekday, weekdayAndDay } from '../../../lib/dayLabels';
+import { sumOf } from '../../../lib/lists';
 import type { DayStatus } from '../../../types/diary';
 import type { DayCell, ReportDay } from '../../../types/report';
-import { html, labelled, passage, type Markup } from './markup';
+import { html, labelled, paragraphsIn, passage, type Markup } from './markup';
+import { LINE, NOTHING, type Block } from './pageFit';
+
+const NOTE_LINE_LENGTH = 90;
 
 const STATUS_REMARKS: Record<DayStatus, string> = {
   complete: '',
@@ -27,7 +31,7 @@ export function dayCellHtml(cell: DayCell): Markup {
 export function dayHeaders(days: ReportDay[]): Markup[] {
   return days.map(
     ({ date, status }) =>
-      html`<th scope="col" class="day">${weekdayAndDay(date)}<small>${STATUS_REMARKS[status]}</small></th>`,
+      html`<th scope="col" class="day"><span>${shortWeekday(date)} </span>${dayNumber(date)} <small>${STATUS_REMARKS[status]}</small></th>`,
   );
 }
 
@@ -40,9 +44,12 @@ export function notesRow(days: ReportDay[], after: Markup | false): Markup | fal
   return html`<tbody><tr class="notes"><th scope="row">Notes</th>${cells}${after}</tr></tbody>`;
 }
 
-export function notesHtml(days: ReportDay[]): Markup {
-  const notes = days
-    .filter(hasNote)
-    .map(({ date, note }) => labelled(weekdayAndDay(date), passage(note)));
-  return html`<div class="daily">${notes}</div>`;
+/** Notes may run on over pages, so their height need only be roughly known. */
+export function notesOf(days: ReportDay[]): Block {
+  const noted = days.filter(hasNote);
+  if (noted.length === 0) return NOTHING;
+  const notes = noted.map(({ date, note }) => labelled(weekdayAndDay(date), passage(note)));
+  const paragraphs = noted.flatMap(({ note }) => paragraphsIn(note));
+  const lines = sumOf(paragraphs.map((text) => Math.ceil(text.length / NOTE_LINE_LENGTH)));
+  return { markup: html`<div class="daily">${notes}</div>`, height: (lines + 1) * LINE };
 }

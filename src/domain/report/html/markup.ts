@@ -12,16 +12,25 @@ const ESCAPES: Record<string, string> = {
   "'": '&#39;',
 };
 
-function render(content: Content | undefined): string {
-  if (typeof content === 'string') return content.replace(/[&<>"']/g, (sign) => ESCAPES[sign]!);
+const SIGNS = /[&<>"']/g;
+const escapeSign = (sign: string) => ESCAPES[sign]!;
+
+function render(content: Content): string {
+  if (typeof content === 'string') return content.replace(SIGNS, escapeSign);
   if (typeof content === 'number') return String(content);
   if (!content) return '';
-  return Array.isArray(content) ? content.map(render).join('') : content.source;
+  if (!Array.isArray(content)) return content.source;
+  let source = '';
+  for (let index = 0; index < content.length; index++) source += render(content[index]!);
+  return source;
 }
 
 /** A template tag that escapes every string put into it. */
 export function html(parts: TemplateStringsArray, ...contents: Content[]): Markup {
-  return { source: parts.reduce((done, part, index) => done + render(contents[index - 1]) + part) };
+  let source = parts[0]!;
+  for (let index = 0; index < contents.length; index++)
+    source += render(contents[index]!) + parts[index + 1]!;
+  return { source };
 }
 
 /** Keeps right-to-left text from reordering the dates and figures beside it. */

@@ -1,20 +1,14 @@
 import { sumOf } from '../../../lib/lists';
 import type { EarlierDays, Emphasis, Headline, HeadlineLine, Report } from '../../../types/report';
 import { html, typed, type Markup } from './markup';
-import { LINE, SHEET, textHeight, textWidth } from './pageFit';
+import { joined, LINE, NOTHING, SHEET, textHeight, textWidth, type Block } from './pageFit';
 
-/** A piece of the page with a generous estimate of its height. */
-export interface Block {
-  markup: Markup | false;
-  height: number;
-}
-
-const NOTHING: Block = { markup: false, height: 0 };
 const LISTS = [
   { key: 'behaviors', title: 'Behaviors' },
   { key: 'urges', title: 'Highest urges' },
 ] as const;
 const EARLIER = 'Earlier in the last week';
+const SHORT_LINE = 32;
 const GAP = 6;
 const BOX_PADDING = 14;
 const COLUMN = SHEET.width / 2 - 8;
@@ -58,6 +52,16 @@ function inColumns(headline: Headline): Block {
   };
 }
 
+/** A short line is kept together, so that no date is parted from its item. */
+function runInItem(line: HeadlineLine, index: number, lines: HeadlineLine[]) {
+  const end = index === lines.length - 1 ? '.' : ';';
+  const words = `${line.title} ${line.text}${end}`;
+  const markup = emphasized(line, html`${typed(line.title)} ${line.text}${end}`);
+  return words.length <= SHORT_LINE
+    ? { words: words.replaceAll(' ', '.'), markup: html`<span class="unit">${markup}</span> ` }
+    : { words, markup: html`${markup} ` };
+}
+
 /** The lines run together in one paragraph for each list, which takes far less room. */
 function runIn(
   headline: Headline,
@@ -72,13 +76,10 @@ function runIn(
   if (lists.length === 0) return NOTHING;
   const paragraphs = lists.map(({ title, lines }, index) => {
     const lead = index === 0 && heading !== '' ? `${heading}. ` : '';
-    const words = `${lead}${title}: ${lines.map((line) => `${line.title}: ${line.text}`).join('; ')}.`;
-    const items = lines.map(
-      (line, place) =>
-        html`${place > 0 && '; '}${emphasized(line, html`${typed(line.title)} ${line.text}`)}`,
-    );
+    const items = lines.map(runInItem);
+    const words = `${lead}${title}: ${items.map((item) => item.words).join(' ')}`;
     return {
-      markup: html`<p>${lead !== '' && html`<b>${lead}</b>`}${title}: ${items}.</p>`,
+      markup: html`<p>${lead !== '' && html`<b>${lead}</b>`}${title}: ${items.map((item) => item.markup)}</p>`,
       height: textHeight(words, SHEET.width - BOX_PADDING),
     };
   });
@@ -92,32 +93,22 @@ function earlierBox(earlier: EarlierDays | null, kept: (line: HeadlineLine) => b
   return earlier ? runIn(earlier, kept, `${EARLIER}, ${earlier.dates}`, 'earlier') : NOTHING;
 }
 
-function joined(...blocks: Block[]): Block {
-  return {
-    markup: html`${blocks.map((block) => block.markup)}`,
-    height: sumOf(blocks.map((block) => block.height)),
-  };
-}
-
 /**
  * The earlier days and the headline, within `room`. Lines that cannot fit are the least pressing
  * ones, and are handed back to stand after the table.
  */
-export function openingOf(
-  { earlier, headline }: Report,
-  room: number,
-): Block & { rest: Markup | false } {
+export function openingOf({ earlier, headline }: Report, room: number): Block & { rest: Block } {
   const whole = joined(
     earlierBox(earlier, () => true),
     inColumns(headline),
   );
-  if (whole.height <= room) return { ...whole, rest: false };
+  if (whole.height <= room) return { ...whole, rest: NOTHING };
 
   const part = (kept: (line: HeadlineLine) => boolean, heading: string) =>
     joined(earlierBox(earlier, kept), runIn(headline, kept, heading, 'crowded'));
   const choices = KEPT_WHEN_CROWDED.map((kept) => ({
     ...part((line) => kept.includes(line.emphasis), earlier ? 'This period' : ''),
-    rest: part((line) => !kept.includes(line.emphasis), 'Also in this period').markup,
+    rest: part((line) => !kept.includes(line.emphasis), 'Also in this period'),
   }));
   return choices.find((choice) => choice.height <= room) ?? choices.at(-1)!;
 }

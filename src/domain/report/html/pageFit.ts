@@ -1,5 +1,5 @@
 import { sumOf } from '../../../lib/lists';
-import { paragraphsIn } from './markup';
+import { html, paragraphsIn, type Markup } from './markup';
 
 /** In points. */
 export const PAGE = { width: 612, height: 792, margin: 36 };
@@ -10,6 +10,25 @@ export const PAGE = { width: 612, height: 792, margin: 36 };
  */
 export const SHEET = { width: 654, height: 900 };
 export const LINE = 14;
+
+/** A piece of the page with a generous estimate of its height. */
+export interface Block {
+  markup: Markup | false;
+  height: number;
+}
+export const NOTHING: Block = { markup: false, height: 0 };
+
+export function joined(...blocks: Block[]): Block {
+  return {
+    markup: html`${blocks.map((block) => block.markup)}`,
+    height: sumOf(blocks.map((block) => block.height)),
+  };
+}
+
+/** In per cent, so that columns keep their proportions on every page. */
+export function shareOf(part: number, whole = SHEET.width): string {
+  return `${((100 * part) / whole).toFixed(2)}%`;
+}
 
 const NARROW = new Set(" !'(),-./:;I[]fijlrt|");
 const WIDE = new Set('%@MWmw');

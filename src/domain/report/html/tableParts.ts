@@ -8,7 +8,6 @@ export type Section<Row> = Omit<ReportSection, 'rows'> & { rows: Row[] };
 const RULE = 1;
 const BAND = LINE + RULE;
 const HEADER = 2 * LINE + 8;
-export const TABLE_TITLE = 2 * LINE + 6;
 export const NAME_PADDING = 4;
 /** The header, a section's band and a few rows: the least that is worth starting a table for. */
 export const TABLE_START = HEADER + 2 * BAND + 4 * BAND;
@@ -23,6 +22,16 @@ const FRAME = HEADER + BAND;
 export function tableHeight(sections: Section<{ title: string }>[], nameWidth: number): number {
   const rows = sections.flatMap((section) => section.rows);
   return FRAME + sections.length * BAND + sumOf(rows.map((row) => rowHeight(row, nameWidth)));
+}
+
+const ROW_MAX = BAND + 5;
+/** The gap above a table opens up with its rows, and a full page needs some slack. */
+const ROWS_IN_HAND = 8;
+
+/** The least height for a table's rows, which open up into the `spare` height of their page. */
+export function rowStyle(sections: Section<unknown>[], spare: number): string {
+  const rowCount = sumOf(sections.map((section) => 1 + section.rows.length)) + ROWS_IN_HAND;
+  return `--row:${Math.min(ROW_MAX, BAND + Math.floor(spare / rowCount))}px`;
 }
 
 /**
