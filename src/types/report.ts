@@ -115,6 +115,8 @@ export interface HeadlineLine {
   text: string;
   /** Flagged: acted on, or an urge of 4 or 5. Plain: an urge of 1 to 3, or not answered. */
   emphasis: Emphasis;
+  /** Acted on, or an urge above 0. */
+  hasHappened: boolean;
 }
 
 /** In card order, never sorted by value. */

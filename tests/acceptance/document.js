@@ -6,13 +6,16 @@ module.exports = (test) => {
     await app.startWith(everyDay(25), { pro: true });
     await app.customRange(dayAt(-19), TODAY);
     const tables = (await app.printedText()).split('Day by day').slice(1);
-    const headers = tables.map((table) =>
-      table.match(/(Mon|Tue|Wed|Thu|Fri|Sat|Sun) (Dec|Jan) \d+/g).map((day) => day.slice(4)),
-    );
-    expect(headers).toEqual([
-      ['Dec 18', 'Dec 19', 'Dec 20', 'Dec 21', 'Dec 22', 'Dec 23', 'Dec 24'],
-      ['Dec 25', 'Dec 26', 'Dec 27', 'Dec 28', 'Dec 29', 'Dec 30', 'Dec 31'],
-      ['Jan 1', 'Jan 2', 'Jan 3', 'Jan 4', 'Jan 5', 'Jan 6'],
+    const titles = tables.map((table) => table.match(/^\s*(.*?, 202\d(?: – .*?, 202\d)?)/)[1]);
+    expect(titles).toEqual([
+      'Dec 18 – Dec 24, 2026',
+      'Dec 25 – Dec 31, 2026',
+      'Jan 1 – Jan 6, 2027',
+    ]);
+    expect(tables.map((table) => table.match(/(Mon|Tue|Wed|Thu|Fri|Sat|Sun) \d+/g))).toEqual([
+      ['Fri 18', 'Sat 19', 'Sun 20', 'Mon 21', 'Tue 22', 'Wed 23', 'Thu 24'],
+      ['Fri 25', 'Sat 26', 'Sun 27', 'Mon 28', 'Tue 29', 'Wed 30', 'Thu 31'],
+      ['Fri 1', 'Sat 2', 'Sun 3', 'Mon 4', 'Tue 5', 'Wed 6'],
     ]);
   });
 
@@ -21,11 +24,11 @@ module.exports = (test) => {
     await app.tab('Reports');
     expect(await app.printedText()).not.toMatch(/Drank after|Tight chest|Behavior chains/);
 
-    await app.tap('Include chains', 'switch');
+    await app.includeChains();
     const text = await app.printedText();
     expect(text).toContain('Drank after the phone call');
     expect(text).toMatch(
-      /I always ruin things .*Change point: Tight chest, hot face .*Walked to the shop/,
+      /I always ruin things .*Tight chest, hot face Change point .*Walked to the shop/,
     );
     expect(text).not.toMatch(/Skipped group|Shouted at work|before the interview/);
   });

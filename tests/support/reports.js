@@ -1,5 +1,6 @@
 const { buildReport } = require('../../src/domain/report/buildReport');
-const { TODAY } = require('./diaries');
+const { reportDocument } = require('../../src/domain/report/html/reportDocument');
+const { dayAt, makeBackup, makeCard, makeEntry, makeItem, TODAY } = require('./diaries');
 
 const byDate = (rows) => [...rows].sort((a, b) => a.date.localeCompare(b.date));
 
@@ -28,4 +29,27 @@ function reportOf(backup, range, today = TODAY, { isCustom = false } = {}) {
   });
 }
 
-module.exports = { reportOf };
+function daysEnding(count, end = TODAY) {
+  return { start: dayAt(1 - count, end), end };
+}
+
+function htmlOf(report, options = {}) {
+  const usual = { name: '', topic: '', includeNotes: true, includeChains: false };
+  return reportDocument(report, { ...usual, ...options }).html;
+}
+
+/** From `[item, answers]` pairs. Answers end today; null is no entry, and `{}` one left blank. */
+function diaryOf(...pairs) {
+  const items = pairs.map(([item]) => makeItem(item));
+  const entries = pairs.flatMap(([, answers], index) =>
+    answers.flatMap((answer, day) =>
+      answer ? makeEntry(dayAt(day + 1 - answers.length), items[index], answer) : [],
+    ),
+  );
+  const dates = new Set(entries.map((entry) => entry.date));
+  return makeBackup({ items, entries, dayCards: [...dates].map((date) => makeCard(date)) });
+}
+
+const rowsIn = ({ sections }) => sections.flatMap((section) => section.rows);
+
+module.exports = { daysEnding, diaryOf, htmlOf, reportOf, rowsIn };

@@ -55,7 +55,11 @@ function rowOf(one: Tracked, days: ReportDay[], current: Coverage, previous: Cov
   const cells = dayCells(kind, days, entries);
   const before = periodOf(entriesIn(previous, one.entries), previous);
   const figures = itemFigures(kind, periodOf(entries, current), before);
-  return { itemId, kind, title: titleOf(one, current), cells, axis: AXES[kind](cells), ...figures };
+  const title = titleOf(one, current);
+  const oldTitle = before.answers.length > 0 ? titleOf(one, previous) : title;
+  if (oldTitle !== title)
+    figures.details.push({ term: 'Recorded as', current: title, previous: oldTitle, change: '' });
+  return { itemId, kind, title, cells, axis: AXES[kind](cells), ...figures };
 }
 
 function sectionsOf(rows: ReportRow[]): ReportSection[] {

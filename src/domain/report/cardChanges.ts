@@ -54,12 +54,14 @@ function joined(one: Tracked, { range, loggedDays, nameDay }: Context): CardChan
 
 export function cardChanges(items: Tracked[], context: Context): CardChange[] {
   const successors = new Map(items.map((one) => [one.item.replacesItemId, one]));
-  const replacedInRange = new Set<string | null>(
-    items.filter(({ item }) => isWithin(context.range, item.archivedOn)).map(({ item }) => item.id),
+  const replacements = new Set(
+    items
+      .filter(({ item }) => isWithin(context.range, item.archivedOn))
+      .map(({ item }) => successors.get(item.id)),
   );
   return items
     .flatMap((one) => [
-      replacedInRange.has(one.item.replacesItemId) ? null : joined(one, context),
+      replacements.has(one) ? null : joined(one, context),
       renamed(one, context),
       left(one, successors.get(one.item.id), context),
     ])

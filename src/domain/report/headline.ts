@@ -59,7 +59,14 @@ function linesIn(range: DayRange, items: Tracked[], which: 'all' | 'found'): Hea
       const found = KINDS[kind].find(answers, periodLength);
       if (!found && which === 'found') return [];
       const finding = found ?? nothingFound(KINDS[kind].quietAnswer, answers.length, periodLength);
-      return [{ itemId: one.item.id, title: titleOf(one, range), ...finding }];
+      return [
+        {
+          itemId: one.item.id,
+          title: titleOf(one, range),
+          ...finding,
+          hasHappened: found !== null,
+        },
+      ];
     });
   return { behaviors: linesOf('target'), urges: linesOf('urge') };
 }

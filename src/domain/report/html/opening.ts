@@ -1,5 +1,5 @@
 import { sumOf } from '../../../lib/lists';
-import type { EarlierDays, Emphasis, Headline, HeadlineLine, Report } from '../../../types/report';
+import type { EarlierDays, Headline, HeadlineLine, Report } from '../../../types/report';
 import { html, typed, type Markup } from './markup';
 import { joined, LINE, NOTHING, SHEET, textHeight, textWidth, type Block } from './pageFit';
 
@@ -14,11 +14,13 @@ const BOX_PADDING = 14;
 const COLUMN = SHEET.width / 2 - 8;
 const NAME_WIDTH_MAX = COLUMN / 2;
 
+type Filter = (line: HeadlineLine) => boolean;
+
 /** What stays on page one as a headline of very many items is cut down to fit. */
-const KEPT_WHEN_CROWDED: Emphasis[][] = [
-  ['flagged', 'plain', 'quiet'],
-  ['flagged', 'plain'],
-  ['flagged'],
+const KEPT_WHEN_CROWDED: Filter[] = [
+  () => true,
+  (line) => line.hasHappened,
+  (line) => line.emphasis === 'flagged',
 ];
 
 function emphasized({ emphasis }: HeadlineLine, content: Markup): Markup {
@@ -63,12 +65,7 @@ function runInItem(line: HeadlineLine, index: number, lines: HeadlineLine[]) {
 }
 
 /** The lines run together in one paragraph for each list, which takes far less room. */
-function runIn(
-  headline: Headline,
-  kept: (line: HeadlineLine) => boolean,
-  heading: string,
-  style: string,
-): Block {
+function runIn(headline: Headline, kept: Filter, heading: string, style: string): Block {
   const lists = LISTS.map(({ key, title }) => ({
     title,
     lines: headline[key].filter(kept),
@@ -89,7 +86,7 @@ function runIn(
   };
 }
 
-function earlierBox(earlier: EarlierDays | null, kept: (line: HeadlineLine) => boolean): Block {
+function earlierBox(earlier: EarlierDays | null, kept: Filter): Block {
   return earlier ? runIn(earlier, kept, `${EARLIER}, ${earlier.dates}`, 'earlier') : NOTHING;
 }
 
@@ -104,11 +101,11 @@ export function openingOf({ earlier, headline }: Report, room: number): Block & 
   );
   if (whole.height <= room) return { ...whole, rest: NOTHING };
 
-  const part = (kept: (line: HeadlineLine) => boolean, heading: string) =>
+  const part = (kept: Filter, heading: string) =>
     joined(earlierBox(earlier, kept), runIn(headline, kept, heading, 'crowded'));
   const choices = KEPT_WHEN_CROWDED.map((kept) => ({
-    ...part((line) => kept.includes(line.emphasis), earlier ? 'This period' : ''),
-    rest: part((line) => !kept.includes(line.emphasis), 'Also in this period'),
+    ...part(kept, earlier ? 'This period' : ''),
+    rest: part((line) => !kept(line), 'Also in this period'),
   }));
   return choices.find((choice) => choice.height <= room) ?? choices.at(-1)!;
 }
