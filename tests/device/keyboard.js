@@ -32,7 +32,10 @@ module.exports = (appTest) => {
     await app.openItems();
     await app.tap('Add emotion');
     await raiseKeyboard();
-    const dialog = around(await app.field('Name'), (props) => styleOf(props).top);
+    const dialog = around(
+      await app.field('Name'),
+      (props) => styleOf(props).top && styleOf(props).maxHeight,
+    );
     const { top, maxHeight } = styleOf(dialog.props);
     expect(top + maxHeight).toBeLessThan(Dimensions.get('window').height - KEYBOARD);
   });

@@ -29,7 +29,7 @@ jest.mock('@expo/vector-icons/Feather', () => ({
   default: () => null,
 }));
 
-jest.mock('react-native-gifted-charts', () => ({ BarChart: 'BarChart', LineChart: 'LineChart' }));
+jest.mock('react-native-gifted-charts', () => ({ BarChart: 'BarChart' }));
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
   default: { View: 'View' },

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { holdFocus } from './keyboardAccess';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   name: string;
@@ -13,6 +14,7 @@ interface Props {
 export function ModalContent({ name, onDismiss, style, children }: Props) {
   const frame = useRef<View>(null);
   useLayoutEffect(() => holdFocus(frame.current), []);
+  useAnnouncement(name);
   const closeOnEscape = { onKeyUp: ({ key }: KeyboardEvent) => key === 'Escape' && onDismiss?.() };
   return (
     <View

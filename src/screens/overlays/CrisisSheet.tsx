@@ -5,6 +5,7 @@ import { CrashBoundary } from '../../components/ui/CrashBoundary';
 import { Overlay } from '../../components/ui/Overlay';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useCrisisStore } from '../../store/crisisStore';
+import { useLockStore } from '../../store/lockStore';
 import { useStartupStore } from '../../store/startupStore';
 import { loadSheet } from '../lazyChunks';
 
@@ -14,6 +15,7 @@ const TITLE = 'Help is available now';
 export function CrisisSheet() {
   const isOpen = useCrisisStore((state) => state.isOpen);
   const failure = useCrisisStore((state) => state.failure);
+  const isUnlocked = useLockStore((state) => state.isUnlocked);
   const { module } = useLoaded(loadSheet);
   const [hasSheetCrashed, setHasSheetCrashed] = useState(false);
   if (!isOpen) return null;
@@ -29,7 +31,8 @@ export function CrisisSheet() {
 
   return module && !hasSheetCrashed ? (
     <CrashBoundary key="sheet" onCrash={() => setHasSheetCrashed(true)}>
-      <Overlay>
+      {/* Android's Back goes to the newest listener, and unlocking after a call adds the tabs' own. */}
+      <Overlay key={String(isUnlocked)}>
         <module.Sheet title={TITLE} onClose={hide}>
           {resources}
         </module.Sheet>
