@@ -44,12 +44,6 @@ export interface WeekDay {
   status: DayStatus | null;
 }
 
-export interface CardSummary {
-  date: Day;
-  status: SaveStatus;
-  noteStart: string;
-}
-
 export interface RecentDays {
   /** The day of the diary's earliest card. */
   firstDay: Day | null;

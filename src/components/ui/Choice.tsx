@@ -1,37 +1,29 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, TOUCH_SIZE, type ColorName } from '../../lib/theme';
+import { colors, radius, space, TOUCH_SIZE } from '../../lib/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { choiceKeyProps } from './keyboardAccess';
 import { SelectionFill } from './SelectionFill';
 import { Tap } from './Tap';
 
-export type ChoiceShape = 'chip';
-
 interface Props {
   role: 'radio' | 'checkbox';
-  shape: ChoiceShape;
+  shape?: 'chip';
   title: string;
   spokenName?: string;
-  /** Stands before the title. `hint` says to a screen reader what it means. */
-  icon?: IconName;
+  /** Spoken after the name. */
   hint?: string;
   isChecked: boolean;
-  color?: ColorName;
   isTabStop?: boolean;
   onPress: () => void;
 }
 
-/** Checked is a solid fill with dark text and unchecked an outline, so it reads without colour. */
+/** A chip. Checked is a solid fill with dark text and unchecked an outline, so it reads without colour. */
 export function Choice({
   role,
-  shape,
   title,
   spokenName,
-  icon,
   hint,
   isChecked,
-  color = 'accent',
   isTabStop = true,
   onPress,
 }: Props) {
@@ -42,11 +34,10 @@ export function Choice({
       aria-checked={isChecked}
       accessibilityHint={hint}
       onPress={onPress}
-      style={[styles.base, styles[shape]]}
+      style={styles.chip}
       {...choiceKeyProps(isTabStop)}
     >
-      {isChecked && <SelectionFill style={[styles.fill, { backgroundColor: colors[color] }]} />}
-      {icon && <Icon name={icon} color={isChecked ? 'onAccent' : 'secondary'} size={14} />}
+      {isChecked && <SelectionFill style={styles.fill} />}
       <AppText variant="row" color={isChecked ? 'onAccent' : 'text'} style={styles.title}>
         {title}
       </AppText>
@@ -55,14 +46,10 @@ export function Choice({
 }
 
 const styles = StyleSheet.create({
-  base: {
-    flexDirection: 'row',
+  chip: {
     alignItems: 'center',
-    gap: 6,
     borderWidth: 1,
     borderColor: colors.outline,
-  },
-  chip: {
     borderRadius: radius.chip,
     minWidth: TOUCH_SIZE,
     maxWidth: '100%',
@@ -75,6 +62,7 @@ const styles = StyleSheet.create({
     right: -1,
     bottom: -1,
     left: -1,
+    backgroundColor: colors.accent,
     borderRadius: radius.chip,
   },
   title: { textAlign: 'center', maxWidth: '100%', fontSize: 14, fontWeight: '500' },

@@ -1,34 +1,22 @@
 import { View } from 'react-native';
-import { type ColorName } from '../../lib/theme';
-import { Choice, type ChoiceShape } from './Choice';
-import type { IconName } from './Icon';
+import { Choice } from './Choice';
 import { layout } from './layout';
 
 export interface RadioOption<Value> {
   value: Value;
   title: string;
   spokenName?: string;
-  icon?: IconName;
-  hint?: string;
 }
 
 interface Props<Value> {
   name: string;
   options: RadioOption<Value>[];
   selected: Value | null;
-  shape: ChoiceShape;
-  color?: ColorName;
+  shape?: 'chip';
   onSelect: (value: Value) => void;
 }
 
-export function RadioGroup<Value>({
-  name,
-  options,
-  selected,
-  shape,
-  color,
-  onSelect,
-}: Props<Value>) {
+export function RadioGroup<Value>({ name, options, selected, onSelect }: Props<Value>) {
   const selectedIndex = options.findIndex((option) => option.value === selected);
   return (
     <View role="radiogroup" aria-label={name} collapsable={false} style={layout.wrap}>
@@ -36,9 +24,7 @@ export function RadioGroup<Value>({
         <Choice
           key={String(value)}
           role="radio"
-          shape={shape}
           {...words}
-          color={color}
           isChecked={index === selectedIndex}
           isTabStop={index === Math.max(0, selectedIndex)}
           onPress={() => onSelect(value)}

@@ -1,4 +1,4 @@
-import type { CardSummary, RecentDays, StoredCard } from '../../types/card';
+import type { RecentDays, StoredCard } from '../../types/card';
 import type { Day, DayCard, DayRange, Entry } from '../../types/diary';
 import type { Sql } from '../db/connection';
 import { insertRows, selectRows, type Table } from '../db/tables';
@@ -42,14 +42,6 @@ export async function readCard(sql: Sql, date: Day): Promise<StoredCard | null> 
   const day = { start: date, end: date };
   const [[card], entries] = await Promise.all([readDayCards(sql, day), readEntries(sql, day)]);
   return card ? { ...card, entries } : null;
-}
-
-/** Newest first. */
-export function readSummaries(sql: Sql, range: DayRange, limit: number): Promise<CardSummary[]> {
-  return sql.getAllAsync(
-    `SELECT date, status, substr(note, 1, 80) AS noteStart FROM day_cards ${IN_RANGE} DESC LIMIT ?`,
-    [range.start, range.end, limit],
-  );
 }
 
 export async function readLoggedSpan(sql: Sql): Promise<DayRange | null> {
