@@ -13,7 +13,11 @@ const PLOT_HEIGHT_MAX = 120;
 const HEADROOM = 10;
 const BAR_WIDTH_MAX = 24;
 const ZERO_HEIGHT = 3;
-const TICK_LETTER_WIDTH = 6;
+const LABEL_SIZE = 11;
+const LETTER_EMS = 0.6;
+
+const emsOfLongest = (texts: string[]) =>
+  LETTER_EMS * Math.max(...texts.map((text) => text.length));
 
 export interface ChartProps {
   row: ReportRow;
@@ -37,11 +41,13 @@ export const DayChart = memo(function DayChart({ row, days, width }: ChartProps)
   const { ticks, max, caption } = row.axis;
   const steps = ticks.length - 1;
   const height = Math.min(PLOT_HEIGHT_MAX, steps * STEP_HEIGHT_MAX);
-  const axisWidth = space.md + TICK_LETTER_WIDTH * Math.max(...ticks.map((tick) => tick.length));
+  const axisWidth = space.md + LABEL_SIZE * emsOfLongest(ticks);
   const plotWidth = width - axisWidth;
   const dayWidth = plotWidth / days.length;
   const barWidth = Math.min(BAR_WIDTH_MAX, dayWidth * 0.7);
   const halfGap = (dayWidth - barWidth) / 2;
+  const answers = row.cells.map((cell) => cell.text);
+  const fontSize = Math.min(LABEL_SIZE, dayWidth / emsOfLongest(answers));
 
   // The library has no gaps: every day gets the stub that marks a 0, so a gap's is made invisible.
   const bars = row.cells.map(({ level }) => ({
@@ -95,7 +101,7 @@ export const DayChart = memo(function DayChart({ row, days, width }: ChartProps)
                 {'\n'}
                 {dayNumber(date)}
                 {'\n'}
-                <Text style={styles.answer}>{row.cells[index]!.text}</Text>
+                <Text style={[styles.answer, { fontSize }]}>{answers[index]}</Text>
               </Text>
             ))
           )}
@@ -107,7 +113,7 @@ export const DayChart = memo(function DayChart({ row, days, width }: ChartProps)
 
 const styles = StyleSheet.create({
   drawing: { overflow: 'hidden', pointerEvents: 'none' },
-  label: { color: colors.faint, fontSize: 11 },
+  label: { color: colors.faint, fontSize: LABEL_SIZE },
   days: { flexDirection: 'row' },
   day: { flex: 1, textAlign: 'center', lineHeight: 14 },
   answer: { color: colors.text, fontWeight: '600' },
