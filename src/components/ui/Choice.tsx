@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, TOUCH_SIZE } from '../../lib/theme';
+import { colors, radius, space, TOUCH_SIZE, type ColorName } from '../../lib/theme';
 import { AppText } from './AppText';
 import { choiceKeyProps } from './keyboardAccess';
 import { SelectionFill } from './SelectionFill';
@@ -13,6 +13,7 @@ interface Props {
   /** Spoken after the name. */
   hint?: string;
   isChecked: boolean;
+  color?: ColorName;
   isTabStop?: boolean;
   onPress: () => void;
 }
@@ -24,6 +25,7 @@ export function Choice({
   spokenName,
   hint,
   isChecked,
+  color = 'accent',
   isTabStop = true,
   onPress,
 }: Props) {
@@ -37,7 +39,7 @@ export function Choice({
       style={styles.chip}
       {...choiceKeyProps(isTabStop)}
     >
-      {isChecked && <SelectionFill style={styles.fill} />}
+      {isChecked && <SelectionFill style={[styles.fill, { backgroundColor: colors[color] }]} />}
       <AppText variant="row" color={isChecked ? 'onAccent' : 'text'} style={styles.title}>
         {title}
       </AppText>
@@ -62,7 +64,6 @@ const styles = StyleSheet.create({
     right: -1,
     bottom: -1,
     left: -1,
-    backgroundColor: colors.accent,
     borderRadius: radius.chip,
   },
   title: { textAlign: 'center', maxWidth: '100%', fontSize: 14, fontWeight: '500' },

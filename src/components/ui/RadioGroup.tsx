@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { ColorName } from '../../lib/theme';
 import { Choice } from './Choice';
 import { layout } from './layout';
 
@@ -13,10 +14,11 @@ interface Props<Value> {
   options: RadioOption<Value>[];
   selected: Value | null;
   shape?: 'chip';
+  color?: ColorName;
   onSelect: (value: Value) => void;
 }
 
-export function RadioGroup<Value>({ name, options, selected, onSelect }: Props<Value>) {
+export function RadioGroup<Value>({ name, options, selected, color, onSelect }: Props<Value>) {
   const selectedIndex = options.findIndex((option) => option.value === selected);
   return (
     <View role="radiogroup" aria-label={name} collapsable={false} style={layout.wrap}>
@@ -25,6 +27,7 @@ export function RadioGroup<Value>({ name, options, selected, onSelect }: Props<V
           key={String(value)}
           role="radio"
           {...words}
+          color={color}
           isChecked={index === selectedIndex}
           isTabStop={index === Math.max(0, selectedIndex)}
           onPress={() => onSelect(value)}

@@ -49,7 +49,7 @@ function AroundTheCard({ date, today }: { date: Day; today: Day }) {
       {unsavedDays.length > 0 && (
         <CardHint
           isWarning
-          text="Not yet saved"
+          text="Unsaved changes on"
           links={unsavedDays.map((day) => ({
             title: monthAndDay(day),
             spokenName: `Not yet saved: ${shortDate(day)}`,
