@@ -23,7 +23,6 @@ export function PeriodChips({ selected, access, onSelect }: Props) {
           <View key={preset} style={styles.slot}>
             <Choice
               role="radio"
-              shape="chip"
               title={PRESET_TITLES[preset]}
               hint={needsPro ? 'Needs Pro' : undefined}
               isChecked={preset === selected}

@@ -24,13 +24,7 @@ export function WeekdayDialog({ selected, onPick, onClose }: Props) {
       <AppText color="secondary">
         The report will start on that day each week. You can change it later.
       </AppText>
-      <RadioGroup
-        name="Session day"
-        shape="chip"
-        options={OPTIONS}
-        selected={selected}
-        onSelect={onPick}
-      />
+      <RadioGroup name="Session day" options={OPTIONS} selected={selected} onSelect={onPick} />
       <Button title="Cancel" onPress={onClose} />
     </AppDialog>
   );

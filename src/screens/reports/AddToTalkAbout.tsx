@@ -11,9 +11,11 @@ import { announce } from '../../store/noticeStore';
 import { joinTopics, usePrepStore } from '../../store/prepStore';
 import { PrepFailure } from './PrepFailure';
 
-/** Each key goes straight into the topic, so a lock or a closed app loses nothing. */
-function AdditionDialog({ onClose }: { onClose: () => void }) {
-  const [earlier] = useState(() => usePrepStore.getState().toTalkAbout);
+/**
+ * Each key goes straight into the topic, so a lock or a closed app loses nothing. The text is held
+ * inside the dialog: from outside it would arrive a render late, and move the cursor.
+ */
+function AdditionField({ earlier }: { earlier: string }) {
   const [addition, setAddition] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
 
@@ -23,24 +25,32 @@ function AdditionDialog({ onClose }: { onClose: () => void }) {
     if (!refusal) setAddition(text);
   }
 
+  return (
+    <Field
+      label="To talk about"
+      placeholder="It goes at the top of your report"
+      multiline
+      autoFocus
+      value={addition}
+      limit={TOPIC_MAX}
+      problem={problem}
+      onChangeText={add}
+    />
+  );
+}
+
+function AdditionDialog({ onClose }: { onClose: () => void }) {
+  const [earlier] = useState(() => usePrepStore.getState().toTalkAbout);
+
   function close() {
     onClose();
-    if (addition.trim() !== '' && !usePrepStore.getState().failure)
-      announce('Added to your next report.');
+    const { toTalkAbout, failure } = usePrepStore.getState();
+    if (toTalkAbout !== earlier && !failure) announce('Added to your next report.');
   }
 
   return (
     <AppDialog title="For your next session" hasInput onDismiss={close}>
-      <Field
-        label="To talk about"
-        placeholder="It goes at the top of your report"
-        multiline
-        autoFocus
-        value={addition}
-        limit={TOPIC_MAX}
-        problem={problem}
-        onChangeText={add}
-      />
+      <AdditionField earlier={earlier} />
       <PrepFailure />
       <Button look="primary" title="Done" onPress={close} />
       {earlier.trim() !== '' && (
