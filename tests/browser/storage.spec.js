@@ -4,7 +4,7 @@ const initSqlJs = require('sql.js');
 const { launchOptions } = require('../../scripts/chromium');
 const sample = require('../fixtures/four-weeks.json');
 const { BrowserApp, PHONE } = require('../support/browserApp');
-const { test } = require('../support/browserTest');
+const { test: base } = require('../support/browserTest');
 const { angerDiary, rowsOf, seededDiary } = require('../support/diaries');
 const { withDamage } = require('../support/fakeSqlite');
 const { seededDevice } = require('../support/seededDevice');
@@ -27,7 +27,22 @@ async function setDiskFull({ devtools, url }, isFull) {
   });
 }
 
-test('a full disk is named, and with space freed the retry saves or restores', async ({ app }) => {
+// A private context keeps its files in memory, where the quota is not asked for as they grow.
+const test = base.extend({
+  async onDisk({ site }, provide, info) {
+    const options = launchOptions();
+    const context = await chromium.launchPersistentContext(info.outputPath('profile'), {
+      ...options,
+      ...PHONE,
+      serviceWorkers: 'block',
+      args: [...options.args, '--js-flags=--max-old-space-size=512'],
+    });
+    await provide(new BrowserApp(context.pages()[0], site.url));
+    await context.close();
+  },
+});
+
+test('a full disk is named, and once there is space the retry works', async ({ onDisk: app }) => {
   const note = '語'.repeat(3900);
   await app.putOnDevice({ bytes: await tightFile(small) });
   await app.launch();
@@ -39,7 +54,7 @@ test('a full disk is named, and with space freed the retry saves or restores', a
   await app.see(/^Storage is full.*still here/);
   await app.expectValue('Notes', note);
   await setDiskFull(app, false);
-  await app.save(/^(Retry|Complete)$/);
+  await app.save('Retry');
 
   const large = seededDiary({ seed: 3, days: 500 });
   await setDiskFull(app, true);
@@ -82,20 +97,12 @@ test('a damaged file gives way to a backup, which a double tap exports once', as
   expect(files).toHaveLength(1);
 });
 
-test('a backup with one 90 MB note is refused within a 512 MB heap', async ({ site }, info) => {
+test('one 90 MB note is refused within a 512 MB heap', async ({ onDisk: app }, info) => {
   const path = info.outputPath('huge.json');
   const dayCards = [{ ...small.dayCards[0], note: 'x'.repeat(90 * 1024 * 1024) }];
   writeFileSync(path, JSON.stringify({ ...small, dayCards }));
-  const options = launchOptions();
-  const args = [...options.args, '--js-flags=--max-old-space-size=512'];
-  const browser = await chromium.launch({ ...options, args });
-  try {
-    const app = new BrowserApp(await browser.newPage(PHONE), site.url);
-    await app.startWith(small);
-    await app.pickFile({ path });
-    await app.see(/“note” over the limit of 4,000 characters/);
-  } finally {
-    await browser.close();
-    rmSync(path);
-  }
+  await app.startWith(small);
+  await app.pickFile({ path });
+  await app.see(/“note” over the limit of 4,000 characters/);
+  rmSync(path);
 });

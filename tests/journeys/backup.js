@@ -45,8 +45,7 @@ module.exports = (test) => {
       'text/plain',
     );
     await app.dontSee(/larger than the 100 MB limit/);
-    await app.see('Made on Jan 4, 2027');
-    await app.see('It holds 1 card (Jan 4, 2027), 1 item and 0 chains.');
+    await app.see('Made on Jan 4, 2027. It holds 1 card (Jan 4, 2027), 1 item and 0 chains.');
     await app.see('1 card (Jan 5, 2027) that the backup lacks');
     await app.see('Unsaved changes: Wed, Jan 6');
 

@@ -3,30 +3,49 @@ const { isDeepStrictEqual } = require('node:util');
 const { BrowserApp } = require('./browserApp');
 const { rowsOf, seededDiary, seededRandom } = require('./diaries');
 
-const ZONE = 'UTC';
 const EMOTIONS = [1, 2, 3, 4, 5, 6].map((number) => `emotion ${number}`);
+const LAUNCH = { now: null, zone: 'UTC' };
 
-async function open(context, url) {
-  const app = new BrowserApp(await context.newPage(), url);
-  await app.launch({ now: null, zone: ZONE });
-  return app;
-}
+const today = () => new Date().toISOString().slice(0, 10);
+const newApp = async (context, url) => new BrowserApp(await context.newPage(), url);
 
-/** Presses a button, crashes the page `delay` ms later, and says whether `doneText` had shown. */
-async function pressAndKill({ page, devtools }, button, doneText, delay) {
-  let wasDone = false;
-  page.on('console', (message) => (wasDone ||= message.text() === 'done'));
-  await page.getByRole('button', { name: button, exact: true }).evaluate((control, text) => {
-    const watch = new MutationObserver(
-      () => document.body.textContent.includes(text) && console.log('done'),
-    );
-    watch.observe(document.body, { subtree: true, childList: true, characterData: true });
-    setTimeout(() => control.click());
-  }, doneText);
+/** Crashes the page's process, so that no handler runs and nothing is flushed. */
+async function killAfter({ page, devtools }, delay) {
   await new Promise((resume) => setTimeout(resume, delay));
   await Promise.race([page.waitForEvent('crash'), devtools.send('Page.crash')]);
   await page.close();
-  return wasDone;
+}
+
+/** Presses a button without waiting for it. `seen.done` turns true at the first new success. */
+async function press({ page }, button) {
+  const seen = { done: false };
+  page.on('console', (message) => (seen.done ||= message.text() === 'done'));
+  await page.getByRole('button', { name: button, exact: true }).evaluate((control) => {
+    const successes = () => [...document.querySelectorAll('[role=status]')];
+    const old = successes().map((status) => status.textContent);
+    const isNew = ({ textContent }) => textContent && !old.includes(textContent);
+    const watch = new MutationObserver(() => successes().some(isNew) && console.log('done'));
+    watch.observe(document.body, { subtree: true, childList: true, characterData: true });
+    setTimeout(() => control.click());
+  });
+  return seen;
+}
+
+/** How long a press takes to show its success. Kills are spread over that, and a little past it. */
+async function timeOf(app, button) {
+  const done = app.page.waitForEvent('console', (message) => message.text() === 'done');
+  await press(app, button);
+  const started = Date.now();
+  await done;
+  return 1.2 * (Date.now() - started) + 5;
+}
+
+async function fillToday(app, note, value) {
+  await app.tab('Today');
+  await app.find('button', /^(Edit|Complete)$/);
+  if (await app.control('button', 'Edit').isVisible()) await app.edit();
+  for (const label of EMOTIONS) await app.answer(label, value);
+  await app.type('Notes', note);
 }
 
 /**
@@ -35,30 +54,27 @@ async function pressAndKill({ page, devtools }, button, doneText, delay) {
  */
 async function killRounds(context, url, { rounds, seed, days }) {
   const random = seededRandom(seed);
-  const end = new Date().toISOString().slice(0, 10);
+  const end = today();
+  const kinds = { emotion: 6, urge: 4, target: 2, skill: 27, amount: 1, medication: 1 };
+  const diaries = [1, 2].map((offset) => seededDiary({ seed: seed + offset, days, end, kinds }));
+  const tally = { save: { old: 0, new: 0, shown: 0 }, restore: { old: 0, new: 0, shown: 0 } };
 
-  const diaries = [1, 2].map((offset) => seededDiary({ seed: seed + offset, days, end }));
-  const tally = { save: { old: 0, new: 0 }, restore: { old: 0, new: 0 } };
-
-  let app = await open(context, url);
-  await app.tap('I understand');
-  await app.restore(diaries[0]);
+  let app = await newApp(context, url);
+  await app.startWith(diaries[0], LAUNCH);
+  await fillToday(app, 'Timed', 0);
+  const saveTime = await timeOf(app, 'Complete');
   await app.pickFile(diaries[1]);
-  await app.tap('Replace my data');
-  const started = Date.now();
-  await app.text(/^Restored/).waitFor();
-  const restoreTime = Date.now() - started;
+  const restoreTime = await timeOf(app, 'Replace my data');
   let before = rowsOf(await app.exportBackup());
 
   for (let round = 0; round < rounds; round++) {
     const kind = round % 2 ? 'restore' : 'save';
-    let wasDone, expected;
+    let seen, expected;
     if (kind === 'save') {
       const [note, value] = [`Round ${round}`, random(6)];
-      await app.tab('Today');
-      for (const label of EMOTIONS) await app.answer(label, value);
-      await app.type('Notes', note);
-      wasDone = await pressAndKill(app, 'Complete', 'Saved', random(30));
+      await fillToday(app, note, value);
+      seen = await press(app, 'Complete');
+      await killAfter(app, random(saveTime));
       expected = (after) => ({
         ...before,
         dayCards: before.dayCards.map((card, index) =>
@@ -71,26 +87,26 @@ async function killRounds(context, url, { rounds, seed, days }) {
         ),
       });
     } else {
-      const other = diaries.find(
-        (diary) => !diary.items.some(({ id }) => id === before.items[0].id),
-      );
+      const other = diaries.find(({ items }) => !items.some(({ id }) => id === before.items[0].id));
       await app.pickFile(other);
-      wasDone = await pressAndKill(app, 'Replace my data', 'Restored ', random(restoreTime));
+      seen = await press(app, 'Replace my data');
+      await killAfter(app, random(restoreTime));
       expected = () => rowsOf(other);
     }
 
-    app = await open(context, url);
+    app = await newApp(context, url);
+    await app.launch(LAUNCH);
     const after = rowsOf(await app.exportBackup());
     const isNew = isDeepStrictEqual(after, expected(after));
-    assert.ok(
-      isNew || isDeepStrictEqual(after, before),
-      `Round ${round}: a ${kind} was left half done`,
-    );
-    assert.ok(isNew || !wasDone, `Round ${round}: a ${kind} that showed as done was lost`);
+    const isWhole = isNew || isDeepStrictEqual(after, before);
+    assert.ok(isWhole, `Round ${round}: a ${kind} was left half done`);
+    assert.ok(isNew || !seen.done, `Round ${round}: a ${kind} that showed as done was lost`);
     tally[kind][isNew ? 'new' : 'old'] += 1;
+    tally[kind].shown += seen.done ? 1 : 0;
     before = after;
   }
+  await app.page.close();
   return tally;
 }
 
-module.exports = { killRounds };
+module.exports = { killRounds, killAfter, newApp, today, LAUNCH };

@@ -17,7 +17,7 @@ export function ExportChoiceDialog({ onWithPassphrase, onWithout, onCancel }: Pr
       <View style={layout.tight}>
         <Button icon="lock" title="Export with a passphrase" onPress={onWithPassphrase} />
         <AppText variant="small" color="secondary" style={layout.centredText}>
-          Nobody can open it without the passphrase, not even you.
+          It opens only with the passphrase, even for you.
         </AppText>
       </View>
       <View style={layout.tight}>

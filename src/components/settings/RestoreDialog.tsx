@@ -15,8 +15,9 @@ interface Props {
   offer: RestoreOffer;
   /** Names the unsaved work on this device, if there is any. */
   unsaved: string | null;
-  /** Stands in for the list of losses when this device's diary cannot be read. */
+  /** These two stand in for the list of losses when this device's diary cannot be read. */
   warning: string;
+  afterwards: string;
   /** Of an export made first, or of a restore that failed. */
   result: ComponentProps<typeof Message> | null;
   onExportFirst: () => void;
@@ -49,6 +50,7 @@ export function RestoreDialog({
   offer: { backup, madeOn, losses },
   unsaved,
   warning,
+  afterwards,
   result,
   onExportFirst,
   onConfirm,
@@ -58,20 +60,25 @@ export function RestoreDialog({
     <AppDialog title="Restore this backup?" onDismiss={onCancel}>
       {result && <Message tone={result.tone} text={result.text} />}
       <View style={layout.tight}>
-        <AppText variant="row">Made on {dateWithYear(madeOn)}</AppText>
-        <AppText color="secondary">It holds {describeBackup(backup)}.</AppText>
+        <AppText variant="row">The backup to restore</AppText>
+        <AppText color="secondary">
+          Made on {dateWithYear(madeOn)}. It holds {describeBackup(backup)}.
+        </AppText>
       </View>
       {losses ? (
         <>
           <Losses lines={unsaved ? [...losses, `Unsaved changes: ${unsaved}`] : losses} />
           <AppText color="secondary">
-            It replaces every card, item and chain here, and clears any unsaved changes. Your lock
-            and Pro stay as they are.
+            It replaces every card, item and chain here
+            {unsaved ? '' : ', and clears any unsaved changes'}. Your lock and Pro stay as they are.
           </AppText>
           <Button icon="share" title="Export this diary first" onPress={onExportFirst} />
         </>
       ) : (
-        <AppText color="amber">{warning}</AppText>
+        <>
+          <AppText color="amber">{warning}</AppText>
+          <AppText color="secondary">{afterwards}</AppText>
+        </>
       )}
       <ButtonRow>
         <Button title="Cancel" onPress={onCancel} />

@@ -5,6 +5,7 @@ import { AccessHandlePoolVFS as ThrowingPool } from 'expo-sqlite-file-pool';
 
 const SQLITE_IOERR = 10;
 const SQLITE_FULL = 13;
+const POOL_FILES = 6;
 
 const FILE_CALLS = ['jRead', 'jWrite', 'jTruncate', 'jSync', 'jFileSize', 'jClose', 'jDelete'];
 
@@ -20,4 +21,11 @@ for (const name of FILE_CALLS) {
   };
 }
 
-export const AccessHandlePoolVFS = ThrowingPool;
+export const AccessHandlePoolVFS = {
+  async create(name: string, module: unknown) {
+    const pool = await ThrowingPool.create(name, module);
+    // It fills only an empty pool. One cut short by a full disk would never have room for a journal.
+    await pool.addCapacity(POOL_FILES - pool.getCapacity());
+    return pool;
+  },
+};

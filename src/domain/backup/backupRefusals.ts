@@ -15,19 +15,19 @@ const ROW_NOUNS: Record<keyof DiaryTables, string> = {
 
 export function notABackup(why: string): Refusal {
   return new Refusal(
-    `This file is not a backup from this app: ${why}. Look for a file whose name starts with “backup” and ends in “.json”.`,
+    `This file is not a backup from this app: ${why}. Look for one named “backup-….json”.`,
   );
 }
 
 /** For a file that an editor saved again in another form. */
 export function savedAs(form: string, plainForm: string): Refusal {
   return new Refusal(
-    `This file was saved as ${form}, which the app cannot read. Pick the file as the app exported it, or save this one again as ${plainForm}.`,
+    `This file was saved as ${form}. Pick the original backup, or save it again as ${plainForm}.`,
   );
 }
 
 export function damaged(where: string): Refusal {
-  return new Refusal(`This backup is damaged: ${where}. Try another copy, or an earlier backup.`);
+  return new Refusal(`This backup is damaged: ${where}. Try another copy.`);
 }
 
 export function damagedRow(table: keyof DiaryTables, index: number, what: string): Refusal {

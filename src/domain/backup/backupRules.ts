@@ -26,7 +26,7 @@ export function passphraseProblem(passphrase: string): string | null {
   if (trimmed === '' && passphrase !== '') return 'Use more than spaces.';
   if (trimmed !== passphrase) {
     const place = passphrase.startsWith(trimmed) ? 'end' : 'start';
-    return `Remove the space at the ${place}. It is easy to forget, and the backup would not open without it.`;
+    return `Remove the space at the ${place}. It is too easy to forget.`;
   }
   if (characterCount(passphrase) < PASSPHRASE_MIN) {
     return `Use at least ${PASSPHRASE_MIN} characters.`;

@@ -26,15 +26,12 @@ export function WaysOut() {
   const warning = WARNINGS[fault() ?? 'unknown'];
 
   return (
-    <Section
-      title="If it will not open"
-      hint="Each of these deletes the diary on this device, and asks you first."
-    >
+    <Section title="If it will not open" hint="Both delete the diary on this device, after asking.">
       <Panel>
         <Button icon="download" title="Restore backup" onPress={pickBackup} />
         <Button look="danger" icon="trash-2" title="Start again" onPress={ask} />
       </Panel>
-      <BackupDialogs unsaved={null} warning={`${warning}\n\n${AFTER_RESTORE}`} />
+      <BackupDialogs unsaved={null} warning={warning} afterwards={AFTER_RESTORE} />
       {step !== 'idle' && (
         <ConfirmDialog
           title="Start again with an empty diary?"

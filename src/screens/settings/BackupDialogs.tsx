@@ -12,9 +12,10 @@ interface Props {
   unsaved: string | null;
   /** What a restore says when it cannot count what this device would lose. */
   warning: string;
+  afterwards: string;
 }
 
-export function BackupDialogs({ unsaved, warning }: Props) {
+export function BackupDialogs(props: Props) {
   const { step, ...actions } = useBackupStore();
 
   switch (step.name) {
@@ -53,8 +54,7 @@ export function BackupDialogs({ unsaved, warning }: Props) {
       return (
         <RestoreDialog
           offer={step.offer}
-          unsaved={unsaved}
-          warning={warning}
+          {...props}
           result={step.result}
           onExportFirst={actions.startExport}
           onConfirm={actions.confirmRestore}

@@ -30,7 +30,11 @@ export function BackupSection() {
         <Button icon="share" title="Export backup" onPress={startExport} />
         <Button icon="download" title="Restore backup" onPress={pickBackup} />
       </Panel>
-      <BackupDialogs unsaved={unsaved} warning={DAMAGE_WARNING} />
+      <BackupDialogs
+        unsaved={unsaved}
+        warning={DAMAGE_WARNING}
+        afterwards="Your lock and Pro stay as they are."
+      />
     </Section>
   );
 }
