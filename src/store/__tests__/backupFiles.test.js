@@ -186,3 +186,24 @@ test('key order, spacing, a byte-order mark, extra keys and time offsets make no
   await app.restore(`\uFEFF${resaved}`);
   expect(rowsOf(await app.exported())).toEqual(rowsOf(release1));
 });
+
+test('a diary of long notes goes to SQLite in statements of a bounded size', async () => {
+  const long = seededDiary({ seed: 5, days: 700, kinds: { emotion: 1 }, noteLength: 4000 });
+  const app = await launchStores();
+  const query = jest.spyOn(device, 'query');
+  await app.restore(long);
+  const sizes = query.mock.calls.map(([, params]) => params?.[0]?.length ?? 0);
+  query.mockRestore();
+  expect(Math.max(...sizes)).toBeLessThan(1_100_000);
+  expect(rowsOf(await app.exported())).toEqual(rowsOf(long));
+});
+
+test('amounts with two decimals come back from the database as the same numbers', async () => {
+  const random = seededRandom(2);
+  const diary = seededDiary({ seed: 5, days: 100, kinds: { amount: 20 } });
+  const edges = [0, 0.01, 0.07, 0.29, 1.15, 9998.99, 9999];
+  diary.entries.forEach((entry, index) => (entry.amount = edges[index] ?? random(999_901) / 100));
+  const app = await launchStores();
+  await app.restore(diary);
+  expect(rowsOf(await app.exported())).toEqual(rowsOf(diary));
+});
