@@ -26,7 +26,7 @@ header { display: flex; flex-wrap: wrap; justify-content: space-between; align-i
 h1 { font-size: 14pt; line-height: 20px; }
 h1 small { font-size: 10.5pt; line-height: 16px; font-weight: bold; margin-left: 6px; }
 h2 { font-size: 10.5pt; line-height: 16px; padding: 14px 0 4px; }
-h2 small { margin-left: 4px; }
+h2 small, h3 small { margin-left: 4px; }
 .chain > .whole::after { content: ''; display: block; height: 40px; margin-bottom: -40px; }
 h3 { font-size: inherit; padding-top: 4px; margin-top: 6px; border-top: 1px solid #000; }
 
@@ -43,6 +43,7 @@ ol { padding-left: 26px; }
 .headline { display: flex; column-gap: 16px; margin-top: 5px; }
 .headline section { flex: 1; min-width: 0; }
 .headline h2 { font-size: inherit; line-height: inherit; padding: 0; }
+dt { padding-left: 8px; text-indent: -8px; }
 dl { display: grid; grid-template-columns: fit-content(50%) 1fr; column-gap: 8px; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }

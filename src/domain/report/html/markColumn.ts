@@ -27,11 +27,11 @@ function pathsOf(cells: Marked[], max: number, width: number): Markup[] {
 
 const KEYS: [Marked, string][] = [
   [{ mark: 'dash', level: 0, emphasis: 'quiet' }, '0 or No'],
-  [{ mark: 'bar', level: 0.5, emphasis: 'plain' }, 'rating or amount'],
+  [{ mark: 'bar', level: 0.5, emphasis: 'plain' }, 'rating, amount'],
   [{ mark: 'bar', level: 1, emphasis: 'strong' }, `${HIGH_RATING}–${RATING_MAX}`],
   [{ mark: 'dot', level: 1, emphasis: 'flagged' }, 'acted on'],
   [STATUS_MARKS.complete, 'logged, taken, used'],
-  [STATUS_MARKS.draft, 'draft, partly taken'],
+  [STATUS_MARKS.draft, 'draft, partial'],
   [{ mark: 'ring', level: 0, emphasis: 'strong' }, 'not taken'],
 ];
 

@@ -12,7 +12,7 @@ const SHORT_LINE = 32;
 const GAP = 6;
 const BOX_PADDING = 14;
 const COLUMN = SHEET.width / 2 - 8;
-const NAME_WIDTH_MAX = COLUMN / 2;
+const INDENT = 8;
 
 type Filter = (line: HeadlineLine) => boolean;
 
@@ -29,38 +29,50 @@ function emphasized({ emphasis }: HeadlineLine, content: Markup): Markup {
     : html`<span class="${emphasis}">${content}</span>`;
 }
 
-function inColumns(headline: Headline): Block {
-  const columns = LISTS.filter(({ key }) => headline[key].length > 0).map(({ key, title }) => {
-    const lines = headline[key];
-    const nameWidth = Math.min(
-      NAME_WIDTH_MAX,
-      Math.max(...lines.map((line) => textWidth(line.title))) + 8,
-    );
-    const heights = lines.map((line) =>
-      Math.max(textHeight(line.title, nameWidth - 7), textHeight(line.text, COLUMN - nameWidth)),
-    );
-    const items = lines.map(
-      (line) => html`<dt>${typed(line.title)}</dt><dd>${emphasized(line, html`${line.text}`)}</dd>`,
-    );
-    return {
-      markup: html`<section><h2>${title}</h2><dl>${items}</dl></section>`,
-      height: LINE + sumOf(heights),
-    };
+/** "Sat 2 ×7," and "Mon 4": a line may break between dates, but not inside one. */
+const datesIn = ({ text }: HeadlineLine) => text.replaceAll(', ', ',\n').split('\n');
+/** For estimating the height of words that stay together. */
+const unbroken = (words: string) => words.replaceAll(' ', '.');
+
+function column(title: string, lines: HeadlineLine[]): Block {
+  const widest = Math.max(...lines.map((line) => textWidth(line.title)));
+  const nameWidth = Math.min(COLUMN / 2, widest + INDENT);
+  const heights = lines.map((line) =>
+    Math.max(
+      widest < nameWidth ? LINE : textHeight(line.title, nameWidth - INDENT),
+      textHeight(datesIn(line).map(unbroken).join(' '), COLUMN - nameWidth),
+    ),
+  );
+  const items = lines.map((line) => {
+    const dates = datesIn(line).map((words) => html`<span class="unit">${words}</span> `);
+    return html`<dt>${typed(line.title)}</dt><dd>${emphasized(line, html`${dates}`)}</dd>`;
   });
+  return {
+    markup: html`<section><h2>${title}</h2><dl>${items}</dl></section>`,
+    height: LINE + sumOf(heights),
+  };
+}
+
+function inColumns(headline: Headline): Block {
+  const columns = LISTS.filter(({ key }) => headline[key].length > 0).map(({ key, title }) =>
+    column(title, headline[key]),
+  );
   if (columns.length === 0) return NOTHING;
   return {
-    markup: html`<div class="headline">${columns.map((column) => column.markup)}</div>`,
-    height: GAP + Math.max(...columns.map((column) => column.height)),
+    markup: html`<div class="headline">${columns.map((one) => one.markup)}</div>`,
+    height: GAP + Math.max(...columns.map((one) => one.height)),
   };
 }
 
 /** A short line is kept together, so that no date is parted from its item. */
 function runInItem(line: HeadlineLine, index: number, lines: HeadlineLine[]) {
   const end = index === lines.length - 1 ? '.' : ';';
-  const words = `${line.title} ${line.text}${end}`;
-  const markup = emphasized(line, html`${typed(line.title)} ${line.text}${end}`);
+  // A name that ends in a number would run into the rating.
+  const finding = `${/\d$/.test(line.title) ? ':' : ''} ${line.text}${end}`;
+  const words = line.title + finding;
+  const markup = emphasized(line, html`${typed(line.title)}${finding}`);
   return words.length <= SHORT_LINE
-    ? { words: words.replaceAll(' ', '.'), markup: html`<span class="unit">${markup}</span> ` }
+    ? { words: unbroken(words), markup: html`<span class="unit">${markup}</span> ` }
     : { words, markup: html`${markup} ` };
 }
 
