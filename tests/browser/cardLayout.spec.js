@@ -102,7 +102,13 @@ test('at 320 px with 200% text no word breaks, and the bars leave over half the 
   await app.tap('All skills');
   await app.tap('Nonjudgmentally', 'checkbox');
   await check();
-  await app.openDay('2027-01-02');
-  await app.find('button', 'Edit');
+  await app.type('Notes', 'A note');
+  await app.save();
+  await check();
+  // With Back in it, the top bar is at its fullest.
+  await app.openInHistory('January 7');
+  await app.find('button', 'Delete');
+  await check();
+  await app.edit();
   await check();
 });

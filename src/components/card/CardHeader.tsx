@@ -36,6 +36,7 @@ export function CardHeader({ date, today, earliest, onChangeDate, onBack, onCris
           aria-level={1}
           variant="sheetTitle"
           color={date === today ? 'text' : 'amber'}
+          maxFontSizeMultiplier={2}
           style={styles.title}
         >
           {cardTitle(date, today)}
