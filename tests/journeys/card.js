@@ -8,6 +8,7 @@ const {
   makeItem,
   TODAY,
 } = require('../support/diaries');
+const { device } = require('../support/fakeDevice');
 
 const HOUR = 3600_000;
 
@@ -111,6 +112,22 @@ module.exports = (test) => {
     await app.openDay(date);
     await app.find('radio', 'Irritation, 1');
     await app.dontSee('Fear');
+  });
+
+  test('a delete that ends after the user has moved on leaves them where they are', async (app) => {
+    await app.startWith(angerDiary({ '-1': 2 }));
+    await app.openInHistory('January 5');
+    await app.tap('Delete');
+    let finish;
+    device.beforeSql = () => {
+      device.beforeSql = null;
+      return new Promise((resume) => (finish = resume));
+    };
+    await app.tap('Delete card');
+    await app.tab('Settings');
+    await app.act(finish);
+    await app.see('The card of Tue, Jan 5 was deleted.');
+    await app.find('button', 'Erase all data');
   });
 
   test('counts and amounts are typed, refused by name, and lead to a chain', async (app) => {

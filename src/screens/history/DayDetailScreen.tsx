@@ -13,7 +13,8 @@ export function DayDetailScreen({ route }: Props) {
   const navigation = useNavigation();
 
   function close() {
-    navigation.goBack();
+    // Once the user has moved on, Back would leave whatever they are looking at now.
+    if (navigation.isFocused()) navigation.goBack();
     announce(`The card of ${shortDate(date)} was deleted.`);
   }
 

@@ -41,14 +41,6 @@ async function restart() {
   app = await launchStores();
 }
 
-function failNext(statement) {
-  device.beforeSql = (source) => {
-    if (!statement.test(source)) return;
-    device.beforeSql = null;
-    throw new Error('Injected failure');
-  };
-}
-
 test.each([
   [['0', ''], { acted: 1, count: null }],
   [['0', '05'], { acted: 1, count: 5 }],
@@ -90,7 +82,7 @@ test('an amount keeps 0 apart from unanswered, and a bad one is named', async ()
 test('a Discard that cannot be written says so and keeps the changes, and a second one works', async () => {
   app.writeNote(TODAY, 'Unsaved');
   await app.idle();
-  failNext(/DELETE FROM unsaved_work/);
+  device.failSql(/DELETE FROM unsaved_work/);
   await app.card.discard(TODAY);
   expect(editing()).toMatchObject({ isDirty: true, form: { note: 'Unsaved' } });
   expect(editing().failure.message).toMatch(/could not be discarded/);
@@ -112,7 +104,7 @@ test('unsaved work that changes nothing is not named again', async () => {
 
 test('a failed delete names its card, and never stands beside "Saved"', async () => {
   await app.card.save(TODAY, 'complete');
-  failNext(/DELETE FROM day_cards/);
+  device.failSql(/DELETE FROM day_cards/);
   expect(await app.card.remove(TODAY)).toBe(false);
   expect(app.notice.notice.text).toMatch(/^The card of Wed, Jan 6: Could not delete/);
   expect(editing().wasSaved).toBe(false);
