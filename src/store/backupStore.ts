@@ -45,8 +45,6 @@ const IDLE = { name: 'idle' } as const;
 const PROGRESS_STEP = 0.02;
 
 export const useBackupStore = createDiaryStore<BackupState>((set, get, diary) => {
-  const isReplaced = () => useDiaryLifetime.getState().opened !== diary;
-
   const progress: Progress = (task) => async (share) => {
     const { step } = get();
     const isSame = step.name === 'working' && step.task === task;
@@ -57,7 +55,8 @@ export const useBackupStore = createDiaryStore<BackupState>((set, get, diary) =>
 
   /** A waiting restore's dialog covers the notices, so it shows the result itself. */
   function finish(result: Notice | null) {
-    if (isReplaced()) return;
+    // The notices are the next diary's by now.
+    if (useDiaryLifetime.getState().opened !== diary) return;
     const { offer } = get();
     set({ step: offer ? { name: 'confirm', offer, result } : IDLE });
     if (result && !offer) useNoticeStore.getState().show(result);
@@ -92,7 +91,7 @@ export const useBackupStore = createDiaryStore<BackupState>((set, get, diary) =>
         const openSheet = systemSheetGuard();
         const { bytes, contents } = await makeBackupFile(passphrase, progress);
         const name = backupFileName(useClockStore.getState().today);
-        await openSheet(async () => isReplaced() || shareBackupFile(name, bytes));
+        await openSheet(() => shareBackupFile(name, bytes));
         const made = `Backup made ${passphrase === null ? 'without' : 'with'} a passphrase`;
         // The share sheet reports a cancel as a success, so this never says "saved".
         const text = `${made}: ${contents}. Check that it reached the place you chose.`;

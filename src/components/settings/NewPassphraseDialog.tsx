@@ -14,7 +14,8 @@ interface Props {
   onCancel: () => void;
 }
 
-export function NewPassphraseDialog({ onSubmit, onCancel }: Props) {
+// Inside the dialog, because state held outside its portal reaches a native field one key late.
+function NewPassphraseForm({ onSubmit, onCancel }: Props) {
   const [passphrase, setPassphrase] = useState('');
   const [repeated, setRepeated] = useState('');
   const [isShown, setIsShown] = useState(false);
@@ -28,7 +29,7 @@ export function NewPassphraseDialog({ onSubmit, onCancel }: Props) {
   }
 
   return (
-    <AppDialog title="Choose a passphrase" hasInput onDismiss={onCancel}>
+    <>
       <AppText color="secondary">
         At least {PASSPHRASE_MIN} characters. Write it down: nobody can reset it.
       </AppText>
@@ -53,6 +54,14 @@ export function NewPassphraseDialog({ onSubmit, onCancel }: Props) {
         <Button title="Cancel" onPress={onCancel} />
         <Button look="primary" title="Encrypt and export" onPress={submit} />
       </ButtonRow>
+    </>
+  );
+}
+
+export function NewPassphraseDialog(props: Props) {
+  return (
+    <AppDialog title="Choose a passphrase" hasInput onDismiss={props.onCancel}>
+      <NewPassphraseForm {...props} />
     </AppDialog>
   );
 }

@@ -13,12 +13,13 @@ interface Props {
   onCancel: () => void;
 }
 
-export function PassphraseDialog({ problem, onSubmit, onCancel }: Props) {
+// Inside the dialog, because state held outside its portal reaches a native field one key late.
+function PassphraseForm({ problem, onSubmit, onCancel }: Props) {
   const [passphrase, setPassphrase] = useState('');
   const [isShown, setIsShown] = useState(false);
   const submit = () => onSubmit(passphrase);
   return (
-    <AppDialog title="This backup is encrypted" hasInput onDismiss={onCancel}>
+    <>
       <AppText color="secondary">
         Enter the passphrase it was exported with. Capitals and spaces count.
       </AppText>
@@ -36,6 +37,14 @@ export function PassphraseDialog({ problem, onSubmit, onCancel }: Props) {
         <Button title="Cancel" onPress={onCancel} />
         <Button look="primary" title="Open backup" onPress={submit} />
       </ButtonRow>
+    </>
+  );
+}
+
+export function PassphraseDialog(props: Props) {
+  return (
+    <AppDialog title="This backup is encrypted" hasInput onDismiss={props.onCancel}>
+      <PassphraseForm {...props} />
     </AppDialog>
   );
 }

@@ -1,6 +1,7 @@
 // Metro hands this to expo-sqlite's web worker in place of its own file pool, which lets the
 // browser's exceptions fly through SQLite's C code. After one, such as a full disk's, the connection
 // is wrecked until a reload. Told by a result code, SQLite rolls back and carries on.
+// eslint-disable-next-line import/no-unresolved -- Named in metro.config.js.
 import { AccessHandlePoolVFS as ThrowingPool } from 'expo-sqlite-file-pool';
 
 const SQLITE_IOERR = 10;
