@@ -7,7 +7,7 @@ import { device } from '../../../tests/support/fakeDevice';
 import { seededDevice } from '../../../tests/support/seededDevice';
 import { freezeDate, launchStores } from '../../../tests/support/stores';
 
-const fixture = (name) => readFileSync(`tests/fixtures/release-1/${name}`);
+const fixture = (name, release = 1) => readFileSync(`tests/fixtures/release-${release}/${name}`);
 
 beforeEach(() => freezeDate(`${TODAY}T12:00:00`));
 
@@ -43,6 +43,46 @@ test.each(['plain', 'encrypted'])('the release 1 %s backup restores whole', asyn
   if (kind === 'encrypted') await app.backup.submitPassphrase('release one café');
   await app.backup.confirmRestore();
   expect(rowsOf(await app.exported())).toEqual(rowsOf(sample));
+});
+
+describe('release 2', () => {
+  const plain = JSON.parse(fixture('plain.json', 2));
+  const named = (label) => plain.items.find((item) => item.label === label);
+
+  test('its database opens whole, with its session prep and unsaved work', async () => {
+    device.database = new device.SQL.Database(fixture('diary.db', 2));
+    const app = await launchStores();
+    const exported = await app.exported();
+    expect([rowsOf(exported), exported.settings]).toEqual([rowsOf(plain), plain.settings]);
+    expect(app.item.items.find((item) => item.label === 'Sertraline 150 mg')).toMatchObject({
+      replacesItemId: plain.items.find((item) => item.archivedOn === TODAY).id,
+    });
+
+    await app.card.load('2027-01-05');
+    const sleep = named('Sleep (hours)').id;
+    expect(app.card.open['2027-01-05'].form).toMatchObject({
+      note: 'Typed but not saved',
+      mistyped: { [sleep]: '7..5' },
+    });
+    expect(app.card.open[TODAY].form.answers[sleep].amount).toBe(7.25);
+    await app.chainList.refresh('all');
+    expect(app.chainList.lists.all[0]).toMatchObject({ title: 'Begun but not saved' });
+  });
+
+  test.each(['plain', 'encrypted'])('its %s backup restores whole', async (kind) => {
+    const app = await launchStores();
+    await app.pick(fixture(`${kind}.json`, 2));
+    if (kind === 'encrypted') await app.backup.submitPassphrase('release two café');
+    await app.backup.confirmRestore();
+    expect(rowsOf(await app.exported())).toEqual(rowsOf(plain));
+    expect(app.preferences).toMatchObject({
+      reportName: 'J. D.',
+      toTalkAbout: 'The call with my sister',
+      sessionWeekday: 4,
+      includeNotes: false,
+      reportPreset: 'session',
+    });
+  });
 });
 
 /** All that release 1 let through and later rules would not. */
