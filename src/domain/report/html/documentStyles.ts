@@ -5,7 +5,7 @@ import { LINE, PAGE } from './pageFit';
 // WebKit alone knows -webkit-hyphens. It is given its margins by the print job, and must not add these.
 // It also never breaks a flex box across pages, hence the floats beside long text.
 // A chain's heading reaches 40 px into what follows, so that it never ends a page.
-// On a phone each row folds in two: the name and figures, then the days.
+// On a phone each row folds in two: the name and figures, then the days, which alone have a header.
 export const DOCUMENT_STYLES = html`<style>
 @supports not (-webkit-hyphens: none) {
   @page { margin: ${PAGE.margin}pt;
@@ -28,7 +28,8 @@ h1 small { font-size: 10.5pt; line-height: 16px; font-weight: bold; margin-left:
 h2 { font-size: 10.5pt; line-height: 16px; padding: 14px 0 4px; }
 h2 small, h3 small { margin-left: 4px; }
 .chain > .whole::after { content: ''; display: block; height: 40px; margin-bottom: -40px; }
-h3 { font-size: inherit; padding-top: 4px; margin-top: 6px; border-top: 1px solid #000; }
+h3 { font-size: inherit; }
+.chain h3 { padding-top: 4px; margin-top: 6px; border-top: 1px solid #000; }
 
 .labelled { padding: 2px 0 0 var(--label); }
 .labelled > b { float: left; margin-left: calc(-1 * var(--label)); }
@@ -43,6 +44,7 @@ ol { padding-left: 26px; }
 .headline { display: flex; column-gap: 16px; margin-top: 5px; }
 .headline section { flex: 1; min-width: 0; }
 .headline h2 { font-size: inherit; line-height: inherit; padding: 0; }
+.earlier h3 { font-weight: normal; color: #555; }
 dt { padding-left: 8px; text-indent: -8px; }
 dl { display: grid; grid-template-columns: fit-content(50%) 1fr; column-gap: 8px; }
 
@@ -81,12 +83,15 @@ th.marks small { flex: 1; text-align: center; }
   header, .headline, table, thead, tbody, .day span { display: block; }
   h1 small, h2 small { display: block; margin: 2px 0; }
   h2 { font-size: 16px; padding-top: 24px; }
-  .topic, .headline section, .earlier, .crowded, .daily, .remark, .legend, .card { margin-top: 12px; }
+  .topic, .headline:not(.earlier) section, .earlier, .crowded, .daily, .remark, .legend, .card { margin-top: 12px; }
+  .earlier { padding: 6px 8px; }
+  .earlier h3 { margin-top: 6px; }
+  .earlier p > b:first-child, .earlier p > .unit { display: block; }
   .daily { --label: 58px; }
   .topic .labelled, .chain .labelled { padding: 6px 0 0; }
   .topic .labelled > b, .chain .labelled > b { float: none; margin: 0; }
   table { width: auto !important; line-height: 18px; }
-  colgroup, .notes .all, thead .figure small, .week thead td { display: none; }
+  colgroup, .notes .all, thead .figure, thead td { display: none; }
   thead { position: sticky; top: 0; background: #fff; }
   tr, tbody tr { display: flex; flex-wrap: wrap; height: auto; padding: 4px 0; }
   thead tr { border-bottom: 1px solid #000; }
@@ -96,8 +101,9 @@ th.marks small { flex: 1; text-align: center; }
   .week tr > * { flex: 0 0 calc(100% / 7); }
   table tr > :first-child:first-child { order: 0; flex: 1 1 100%; font-size: inherit; overflow-wrap: anywhere; }
   .card tr:not(.notes) > :first-child { flex-basis: calc(100% - 180px); }
-  tr > .figure { order: 0; flex: none; width: 56px; }
-  tr > .figure:nth-last-child(3) { width: 68px; }
+  tr > .figure { order: 0; flex: none; width: 52px; }
+  tr > .figure:not(.all):nth-last-child(2) { width: 76px; color: #555; }
+  tr > .figure:not(.all):nth-last-child(2)::before { content: 'was '; }
   tr > .all { width: 180px; text-align: right; }
   tr > .marks { flex-basis: 100%; padding-right: 0; }
   tbody .band { margin-top: 12px; border-bottom: 1px solid #ccc; }

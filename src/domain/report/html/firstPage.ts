@@ -12,6 +12,8 @@ import { headingOf } from './titles';
 const TOPIC_WIDTH = SHEET.width - 92;
 /** A topic this short always leads the page. */
 const SHORT_TOPIC = 4 * LINE;
+/** Notes and remarks longer than this run on to page two, whatever is saved above them. */
+const SHORT_ENDING = 20 * LINE;
 
 function topicOf(text: string): Block {
   if (text === '') return NOTHING;
@@ -25,19 +27,18 @@ function topicOf(text: string): Block {
 export function firstPiece(report: Report, options: DocumentOptions): Piece {
   const heading = headingOf(options.name, report.current);
   const topic = topicOf(options.topic);
-  const free = SHEET.height - heading.height;
-  const opening = openingOf(report, free - Math.min(topic.height, SHORT_TOPIC) - TABLE_START);
+  const notes = options.includeNotes && report.weeks.length === 0 ? notesOf(report.days) : NOTHING;
+  const ending = joined(notes, closingOf(report, options.includeNotes));
   const tableHeight = cardTableHeight(report);
+
+  const free = SHEET.height - heading.height;
+  const forOpening = free - Math.min(topic.height, SHORT_TOPIC);
+  const kept = tableHeight + (ending.height <= SHORT_ENDING ? ending.height : 0);
+  const opening = openingOf(report, forOpening - kept, forOpening - TABLE_START);
   const topicLeads = topic.height <= Math.max(SHORT_TOPIC, free - opening.height - tableHeight);
-  const isOneWeek = report.weeks.length === 0;
 
   const above = joined(heading, topicLeads ? topic : topicOf('In full after the table.'), opening);
-  const below = joined(
-    opening.rest,
-    topicLeads ? NOTHING : topic,
-    options.includeNotes && isOneWeek ? notesOf(report.days) : NOTHING,
-    closingOf(report, options.includeNotes),
-  );
+  const below = joined(opening.rest, topicLeads ? NOTHING : topic, ending);
   const room = SHEET.height - above.height;
   return {
     start: above.height,

@@ -35,6 +35,7 @@ const datesIn = ({ text }: HeadlineLine) => text.replaceAll(', ', ',\n').split('
 const unbroken = (words: string) => words.replaceAll(' ', '.');
 
 function column(title: string, lines: HeadlineLine[]): Block {
+  if (lines.length === 0) return NOTHING;
   const widest = Math.max(...lines.map((line) => textWidth(line.title)));
   const nameWidth = Math.min(COLUMN / 2, widest + INDENT);
   const heights = lines.map((line) =>
@@ -48,20 +49,28 @@ function column(title: string, lines: HeadlineLine[]): Block {
     return html`<dt>${typed(line.title)}</dt><dd>${emphasized(line, html`${dates}`)}</dd>`;
   });
   return {
-    markup: html`<section><h2>${title}</h2><dl>${items}</dl></section>`,
+    markup: html`<h3>${title}</h3><dl>${items}</dl>`,
     height: LINE + sumOf(heights),
   };
 }
 
-function inColumns(headline: Headline): Block {
-  const columns = LISTS.filter(({ key }) => headline[key].length > 0).map(({ key, title }) =>
-    column(title, headline[key]),
-  );
+/** Side by side. A `heading` tops the behaviors, which are usually the shorter list. */
+function inColumns(headline: Headline, style: string, heading = NOTHING): Block {
+  const columns = LISTS.map(({ key, title }, index) =>
+    joined(index === 0 ? heading : NOTHING, column(title, headline[key])),
+  ).filter((one) => one.height > 0);
   if (columns.length === 0) return NOTHING;
   return {
-    markup: html`<div class="headline">${columns.map((one) => one.markup)}</div>`,
+    markup: html`<div class="${style}">${columns.map((one) => html`<section>${one.markup}</section>`)}</div>`,
     height: GAP + Math.max(...columns.map((one) => one.height)),
   };
+}
+
+function earlierInColumns(earlier: EarlierDays | null): Block {
+  if (!earlier) return NOTHING;
+  const markup = html`<h2>${EARLIER}, ${earlier.dates}</h2>`;
+  const box = inColumns(earlier, 'headline earlier', { markup, height: LINE });
+  return { ...box, height: box.height + GAP };
 }
 
 /** A short line is kept together, so that no date is parted from its item. */
@@ -98,26 +107,33 @@ function runIn(headline: Headline, kept: Filter, heading: string, style: string)
   };
 }
 
-function earlierBox(earlier: EarlierDays | null, kept: Filter): Block {
+function earlierRunIn(earlier: EarlierDays | null, kept: Filter): Block {
   return earlier ? runIn(earlier, kept, `${EARLIER}, ${earlier.dates}`, 'earlier') : NOTHING;
 }
 
 /**
- * The earlier days and the headline, within `room`. Lines that cannot fit are the least pressing
- * ones, and are handed back to stand after the table.
+ * The earlier days and the headline, in columns where that costs no page (`wanted`), and never in
+ * more than `most`. Lines that cannot fit are the least pressing, and are handed back as `rest`.
  */
-export function openingOf({ earlier, headline }: Report, room: number): Block & { rest: Block } {
-  const whole = joined(
-    earlierBox(earlier, () => true),
-    inColumns(headline),
+export function openingOf(
+  { earlier, headline }: Report,
+  wanted: number,
+  most: number,
+): Block & { rest: Block } {
+  const columns = inColumns(headline, 'headline');
+  const roomy = joined(earlierInColumns(earlier), columns);
+  if (roomy.height <= Math.min(wanted, most)) return { ...roomy, rest: NOTHING };
+  const tight = joined(
+    earlierRunIn(earlier, () => true),
+    columns,
   );
-  if (whole.height <= room) return { ...whole, rest: NOTHING };
+  if (tight.height <= most) return { ...tight, rest: NOTHING };
 
   const part = (kept: Filter, heading: string) =>
-    joined(earlierBox(earlier, kept), runIn(headline, kept, heading, 'crowded'));
+    joined(earlierRunIn(earlier, kept), runIn(headline, kept, heading, 'crowded'));
   const choices = KEPT_WHEN_CROWDED.map((kept) => ({
     ...part(kept, earlier ? 'This period' : ''),
     rest: part((line) => !kept(line), 'Also in this period'),
   }));
-  return choices.find((choice) => choice.height <= room) ?? choices.at(-1)!;
+  return choices.find((choice) => choice.height <= most) ?? choices.at(-1)!;
 }
