@@ -8,6 +8,7 @@ import {
   savedChain,
   withLinks,
 } from '../domain/chains/chainRules';
+import { shortTitle } from '../domain/chains/chainWording';
 import { CHAIN_LINKS_MAX } from '../lib/limits';
 import { moveOneStep, type Direction } from '../lib/lists';
 import { newId } from '../services/crypto/ids';
@@ -39,6 +40,7 @@ export const useChainStore: EditorStore<ChainForm, StoredChain | null> = createE
       : blankChain(id, useChainEvents.getState().starts[id] ?? plainStart()),
   sameForm: sameChainForm,
   problemIn: (form) => chainProblem(form, useChainStore.getState().open[form.id]?.stored ?? null),
+  nameOf: (_, form) => `“${shortTitle(form)}”`,
   read: readChain,
   erase: deleteChain,
 

@@ -1,4 +1,5 @@
 const { chainDiary } = require('../support/chainDiaries');
+const { makeCard, TODAY } = require('../support/diaries');
 const { device } = require('../support/fakeDevice');
 
 module.exports = (test) => {
@@ -40,10 +41,26 @@ module.exports = (test) => {
     device.failSql(/^DELETE FROM chains/);
     await app.tap('Delete');
     await app.tap('Delete chain');
-    await app.see(/Nothing was changed/);
+    await app.see(/^“After the call”: Could not delete/);
     await app.dontSee('Saved');
     await app.tap('Delete');
     await app.tap('Delete chain');
+    await app.see('Start a chain.');
+  });
+
+  test('a chain open in two tabs is one form, and deleting it closes both', async (app) => {
+    await app.startWith({ ...chainDiary(), dayCards: [makeCard(TODAY)] });
+    await app.tab('Chains');
+    await app.tap(/^Long night/);
+    await app.type('Title', 'Longer night');
+    await app.tab('Today');
+    await app.tap('Long night, Complete, Unsaved changes');
+    await app.expectValue('Title', 'Longer night');
+    await app.tap('Delete');
+    await app.tap('Delete chain');
+    await app.find('button', 'Edit');
+    await app.expectCount('button', /^Long night/, 0);
+    await app.tab('Chains');
     await app.see('Start a chain.');
   });
 

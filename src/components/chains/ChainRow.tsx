@@ -1,7 +1,5 @@
-import { chainTitle } from '../../domain/chains/chainWording';
+import { shortTitle } from '../../domain/chains/chainWording';
 import { dateWithYear } from '../../lib/dayLabels';
-import { CHAIN_TITLE_MAX } from '../../lib/limits';
-import { excerptOf } from '../../lib/excerpt';
 import type { ChainListRow } from '../../types/chain';
 import { ListRow } from '../ui/ListRow';
 import { MARKS, StatusBadge } from '../ui/StatusBadge';
@@ -14,7 +12,7 @@ interface Props {
 }
 
 export function ChainRow({ row, showsDate = true, onOpen }: Props) {
-  const title = excerptOf(chainTitle(row), CHAIN_TITLE_MAX);
+  const title = shortTitle(row);
   const facts = [
     showsDate && row.date && dateWithYear(row.date),
     row.targetLabelSnapshot,

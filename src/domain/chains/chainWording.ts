@@ -1,3 +1,7 @@
+import { excerptOf } from '../../lib/excerpt';
+
+const SHORT_TITLE_LENGTH = 80;
+
 export const CHAIN_SECTION_TITLES = {
   vulnerabilities: 'Vulnerabilities',
   promptingEvent: 'Prompting event',
@@ -12,4 +16,9 @@ export type ChainText = keyof typeof CHAIN_TEXT_TITLES;
 
 export function chainTitle({ title }: { title: string }): string {
   return title.trim() || 'Untitled chain';
+}
+
+/** For a row or a notice. */
+export function shortTitle(chain: { title: string }): string {
+  return excerptOf(chainTitle(chain), SHORT_TITLE_LENGTH);
 }
