@@ -1,7 +1,7 @@
 const { expect } = require('@playwright/test');
 const { test } = require('../support/browserTest');
 const { chainDiary } = require('../support/chainDiaries');
-const { makeItem, seededDiary } = require('../support/diaries');
+const { dayAt, lastDays, makeCard, makeItem, seededDiary } = require('../support/diaries');
 
 test('far down History few rows are mounted, and Back returns to them', async ({ app, page }) => {
   await app.startWith(seededDiary({ seed: 5, days: 200, kinds: { emotion: 1 } }));
@@ -37,6 +37,7 @@ test('quick taps on one spot step through months, and move one item or link', as
   page,
 }) => {
   const diary = chainDiary({ links: 4 });
+  diary.dayCards = lastDays(10, -1).map((offset) => makeCard(dayAt(offset)));
   const urges = ['Suicide', 'Self-harm', 'Binge', 'Spend'];
   diary.items.push(
     ...urges.map((label, sortOrder) => makeItem({ kind: 'urge', label, sortOrder })),
@@ -45,6 +46,9 @@ test('quick taps on one spot step through months, and move one item or link', as
   const quickly = (name, times) => app.doubleTap(name, 'button', { times, gap: 60 });
 
   await app.tab('History');
+  await app.find('button', /^Card of/);
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 80);
   await quickly('Previous month', 5);
   await app.see('August 2026');
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DayMark } from '../../domain/history/historyRules';
 import { dayNumber, fullDate, monthName, shortWeekday } from '../../lib/dayLabels';
@@ -11,6 +12,7 @@ import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { MARKS } from '../ui/StatusBadge';
 import { Tap } from '../ui/Tap';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** Seven columns leave no room for the largest text. */
 const GRID_TEXT_SCALE_MAX = 1.5;
@@ -43,6 +45,13 @@ export function MonthCalendar({
 }: Props) {
   const { start, end } = monthOf(month);
   const weeks = slicesOf(daysIn({ start: mondayOf(start), end }), 7);
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped ? monthName(start) : null);
+
+  function step(by: number) {
+    setHasStepped(true);
+    onMonthChange(monthOf(month, by).start);
+  }
 
   function dayCell(day: Day | undefined, column: number) {
     if (!day || day < start) return <View key={column} style={styles.cell} />;
@@ -79,10 +88,10 @@ export function MonthCalendar({
           quickRepeat="here"
           spokenName="Previous month"
           disabled={earliest !== null && start <= earliest}
-          onPress={() => onMonthChange(monthOf(month, -1).start)}
+          onPress={() => step(-1)}
         />
-        <View aria-live="polite" collapsable={false} style={styles.title}>
-          <AppText variant="row" maxFontSizeMultiplier={TITLE_SCALE_MAX} style={layout.centredText}>
+        <View style={styles.title}>
+          <AppText variant="row" aria-live="polite" maxFontSizeMultiplier={TITLE_SCALE_MAX} style={layout.centredText}>
             {monthName(start)}
           </AppText>
         </View>
@@ -91,7 +100,7 @@ export function MonthCalendar({
           quickRepeat="here"
           spokenName="Next month"
           disabled={end >= latest}
-          onPress={() => onMonthChange(monthOf(month, 1).start)}
+          onPress={() => step(1)}
         />
       </View>
       <View aria-hidden style={styles.week}>

@@ -24,7 +24,7 @@ export function ItemRow({ label, detail, isFirst, onEditName, children }: Props)
         <Tap
           aria-label={`Rename or replace ${label}`}
           onPress={onEditName}
-          style={[layout.row, styles.name, styles.editable]}
+          style={[layout.wrap, styles.name, styles.editable]}
         >
           {name}
           <Icon name="edit-2" color="faint" size={14} />
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE + space.sm, marginHorizontal: space.md },
   ruled: { borderTopWidth: 1, borderColor: colors.border },
   name: { flexShrink: 1, minWidth: TOUCH_SIZE, maxWidth: '100%', paddingVertical: space.sm },
-  editable: { flexGrow: 1, justifyContent: 'flex-start' },
+  editable: { flexGrow: 1, justifyContent: 'flex-start', alignContent: 'center', rowGap: 0 },
   action: { flexDirection: 'row', marginLeft: 'auto' },
 });

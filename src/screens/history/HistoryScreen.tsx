@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { DayLinks } from '../../components/calendar/DayLinks';
 import { DayRow } from '../../components/history/DayRow';
 import { GapRow } from '../../components/history/GapRow';
@@ -20,6 +21,13 @@ import { useHistoryStore } from '../../store/historyStore';
 import { useProStore } from '../../store/proStore';
 import type { Day } from '../../types/diary';
 import { HistoryCalendar } from './HistoryCalendar';
+
+/** Without it a month with few rows would undo a scroll, and move the arrows from under a finger. */
+function RoomToScroll() {
+  const { height } = useWindowDimensions();
+  const isBrowsing = useHistoryStore((state) => state.chosenMonth !== null);
+  return isBrowsing && <View style={{ height: height / 2 }} />;
+}
 
 export function HistoryScreen() {
   const navigation = useNavigation();
@@ -84,6 +92,7 @@ export function HistoryScreen() {
         }
         ListHeaderComponent={header}
         ListEmptyComponent={inPlaceOfRows()}
+        ListFooterComponent={RoomToScroll}
         onEndReached={readOlder}
       />
     </Page>
