@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { layout } from './layout';
 import { beginTouch, endTouch, forgetTouch, noteMovement, takeSecondTap } from './secondTap';
@@ -12,18 +12,28 @@ const spotOf = ({ nativeEvent }: GestureResponderEvent) => ({
   y: nativeEvent.pageY,
 });
 
-/** Claims a second tap before any control can. Screen readers and keyboards send no touches. */
+/** Hides a second tap from every control. It claims none itself, because then nothing would scroll. */
 export function OneTapGuard({ children }: Props) {
+  const isHeldBack = useRef(false);
+
+  function holdBackSecondTap(event: GestureResponderEvent) {
+    isHeldBack.current = beginTouch(spotOf(event), event.nativeEvent.timestamp);
+    if (isHeldBack.current) event.stopPropagation();
+    return false;
+  }
+
+  function finishTouch({ nativeEvent }: GestureResponderEvent) {
+    if (isHeldBack.current) takeSecondTap();
+    endTouch(nativeEvent.timestamp);
+  }
+
   return (
     <View
       testID="one-tap-guard"
       style={layout.fill}
-      onStartShouldSetResponderCapture={(event) =>
-        beginTouch(spotOf(event), event.nativeEvent.timestamp)
-      }
-      onResponderRelease={takeSecondTap}
+      onStartShouldSetResponderCapture={holdBackSecondTap}
       onTouchMove={(event) => noteMovement(spotOf(event))}
-      onTouchEnd={(event) => endTouch(event.nativeEvent.timestamp)}
+      onTouchEnd={finishTouch}
       onTouchCancel={forgetTouch}
     >
       {children}
