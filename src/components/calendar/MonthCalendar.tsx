@@ -91,7 +91,12 @@ export function MonthCalendar({
           onPress={() => step(-1)}
         />
         <View style={styles.title}>
-          <AppText variant="row" aria-live="polite" maxFontSizeMultiplier={TITLE_SCALE_MAX} style={layout.centredText}>
+          <AppText
+            variant="row"
+            aria-live="polite"
+            maxFontSizeMultiplier={TITLE_SCALE_MAX}
+            style={layout.centredText}
+          >
             {monthName(start)}
           </AppText>
         </View>

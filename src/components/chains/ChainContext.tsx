@@ -47,7 +47,6 @@ export function ChainContext({ date, targetItemId, targets, today, onChange }: P
       <AppText variant="row">Target behavior</AppText>
       <RadioGroup
         name="Target behavior"
-        shape="chip"
         color={kindColors.target}
         options={[{ value: null, title: 'None' }, ...targets]}
         selected={targetItemId}

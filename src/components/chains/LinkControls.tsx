@@ -20,7 +20,6 @@ export function LinkControls({ index, count, isChangePoint, ...on }: Props) {
     <View style={layout.spread}>
       <Choice
         role="checkbox"
-        shape="chip"
         color="lavender"
         title="Change point"
         spokenName={`Change point at ${name}`}

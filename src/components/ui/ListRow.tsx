@@ -43,7 +43,7 @@ export function ListRow({
       style={[panelStyles.surface, layout.tight, styles.row, isOutlined && styles.outlined]}
     >
       <View style={layout.row}>
-        <View style={[layout.fill, layout.spread]}>
+        <View style={[layout.fill, layout.spread, styles.heading]}>
           <AppText variant="row">{title}</AppText>
           {badge}
         </View>
@@ -65,5 +65,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, padding: space.md },
+  heading: { rowGap: space.xs },
   outlined: { borderColor: colors.outline },
 });

@@ -26,8 +26,8 @@ export function addTitle(kind: ItemKind): string {
 
 /** What the card asks of each kind. */
 export const KIND_QUESTIONS: Record<ItemKind, string> = {
-  emotion: 'Rated 0–5 for the day’s strongest.',
-  urge: 'Rated 0–5 for the day’s strongest.',
+  emotion: 'Rated 0–5, at its strongest that day.',
+  urge: 'Rated 0–5, at its strongest that day.',
   target: 'Yes or No, and how many times.',
   skill: 'Checked when used, and rated for how useful it was.',
   amount: 'A number each day, such as hours of sleep, drinks, or tablets taken as needed.',

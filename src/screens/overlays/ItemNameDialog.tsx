@@ -58,7 +58,6 @@ export function ItemNameDialog() {
         {item.kind === 'skill' && (
           <RadioGroup
             name="Module"
-            shape="chip"
             options={MODULE_OPTIONS}
             selected={item.skillModule}
             onSelect={(skillModule) => editNaming({ skillModule })}

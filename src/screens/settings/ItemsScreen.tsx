@@ -64,7 +64,6 @@ export function ItemsScreen() {
       <View style={layout.stack}>
         <RadioGroup
           name="Kind of item"
-          shape="chip"
           color={kindColors[kind]}
           options={KIND_OPTIONS}
           selected={kind}
