@@ -4,6 +4,8 @@ const { BrowserApp } = require('./browserApp');
 const { rowsOf, seededDiary, seededRandom } = require('./diaries');
 
 const EMOTIONS = [1, 2, 3, 4, 5, 6].map((number) => `emotion ${number}`);
+/** With this many, kills that all came early, or all late, were badly timed and prove little. */
+const ROUNDS_FOR_BOTH_SIDES = 100;
 const LAUNCH = { now: null, zone: 'UTC' };
 
 const today = () => new Date().toISOString().slice(0, 10);
@@ -24,7 +26,11 @@ async function press({ page }, button) {
     const successes = () => [...document.querySelectorAll('[role=status]')];
     const old = successes().map((status) => status.textContent);
     const isNew = ({ textContent }) => textContent && !old.includes(textContent);
-    const watch = new MutationObserver(() => successes().some(isNew) && console.log('done'));
+    const watch = new MutationObserver(() => {
+      if (!successes().some(isNew)) return;
+      watch.disconnect();
+      console.log('done');
+    });
     watch.observe(document.body, { subtree: true, childList: true, characterData: true });
     setTimeout(() => control.click());
   });
@@ -106,6 +112,10 @@ async function killRounds(context, url, { rounds, seed, days }) {
     before = after;
   }
   await app.page.close();
+  if (rounds >= ROUNDS_FOR_BOTH_SIDES) {
+    for (const [kind, counts] of Object.entries(tally))
+      assert.ok(counts.old > 0 && counts.new > 0, `The kills did not span a whole ${kind}`);
+  }
   return tally;
 }
 
