@@ -48,18 +48,26 @@ class BrowserApp extends AppSteps {
   }
 
   /** The pointer comes from elsewhere, so that no tap is taken for the second half of a double one. */
-  async tap(name, role = 'button') {
+  async tap(name, role = 'button', position = undefined) {
     await this.page.mouse.move(0, 0);
-    await this.control(role, name).click();
+    await this.control(role, name).click({ position });
   }
 
   /** Two touches on one spot. */
   async doubleTap(name, role = 'button', { times = 2, gap = 150 } = {}) {
-    const control = this.control(role, name);
+    await this.tapSpot(await this.aimAt(name, role), { times, gap });
+  }
+
+  /** Brings a control into view, and resolves to its name and the spot to tap. */
+  async aimAt(name, role, position) {
+    const control = this.control(role, name, { disabled: false });
     await this.page.mouse.move(0, 0);
-    await control.click({ trial: true });
-    const box = await control.boundingBox();
-    await this.tapSpot({ x: box.x + box.width / 2, y: box.y + box.height / 2 }, { times, gap });
+    await control.hover({ position });
+    return control.evaluate((element, at) => {
+      const { left, top, width, height } = element.getBoundingClientRect();
+      const { x, y } = at ?? { x: width / 2, y: height / 2 };
+      return { x: left + x, y: top + y, label: element.ariaLabel };
+    }, position);
   }
 
   async tapSpot({ x, y }, { times, gap }) {

@@ -34,7 +34,6 @@ export function ProSection() {
         </AppText>
         <RadioGroup
           name="Test store outcome"
-          shape="chip"
           color="lavender"
           options={OUTCOME_OPTIONS}
           selected={outcome}

@@ -1,0 +1,140 @@
+const { expect } = require('@playwright/test');
+const { BrowserApp } = require('./browserApp');
+const { seededRandom } = require('./diaries');
+
+/** Meant to be tapped quickly. doubleTap.spec.js tries these on their own. */
+const REPEATS = /^(\d|Delete digit|(Previous|Next) month|Move .* (up|down)|.*, one (more|fewer))$/;
+
+/** Runs in the page. Playwright's own clock would also fake the times of touches. */
+function shiftDate(by) {
+  const RealDate = Date;
+  window.Date = class extends RealDate {
+    static now = () => RealDate.now() + by;
+    constructor(...parts) {
+      super(...(parts.length > 0 ? parts : [RealDate.now() + by]));
+    }
+  };
+}
+
+/** Runs in the page. `state()` waits until the app is at rest, then tells all that a tap can change. */
+function installWatch() {
+  // A list adds its next rows after 50 ms.
+  const QUIET_MS = 65;
+  const effects = [];
+  let [lastStir, unanswered, touches] = [0, 0, 0];
+  const stir = () => (lastStir = performance.now());
+  new MutationObserver(stir).observe(document, {
+    subtree: true,
+    childList: true,
+    attributes: true,
+  });
+  addEventListener('pointerup', () => stir(touches++), true);
+  // A download and the file picker are each opened by a click of the app's own.
+  addEventListener(
+    'click',
+    ({ isTrusted, target }) => isTrusted || effects.push(target.tagName),
+    true,
+  );
+
+  window.Worker = class extends Worker {
+    constructor(...parts) {
+      super(...parts);
+      this.addEventListener('message', () => stir(unanswered--));
+    }
+    postMessage(message) {
+      unanswered++;
+      const sql = message.data?.source;
+      if (sql && !/^\s*SELECT/.test(sql)) effects.push(sql);
+      super.postMessage(message);
+    }
+  };
+
+  // A notice that went by itself between two touches would look like the second one's doing.
+  const { setTimeout } = window;
+  window.setTimeout = (work, delay, ...rest) =>
+    setTimeout(work, delay > 5000 ? 2 ** 30 : delay, ...rest);
+
+  const isWorking = () => document.querySelector('[role=progressbar]')?.checkVisibility();
+  const isPicking = () => document.querySelector('input[type=file]');
+  const isBusy = () => unanswered > 0 || (isWorking() && !isPicking());
+  window.watch = {
+    async state(touchesSoFar) {
+      stir();
+      while (touches <= touchesSoFar || isBusy() || performance.now() - lastStir < QUIET_MS)
+        await new Promise((resume) =>
+          setTimeout(() => requestIdleCallback(resume, { timeout: 250 }), 10),
+        );
+      const controls = [
+        ...document.querySelectorAll(
+          '#root :is(button, [role=button], [role=radio], [role=checkbox], [role=switch])',
+        ),
+      ]
+        .filter(
+          (control) =>
+            control.checkVisibility({ visibilityProperty: true }) && !control.closest('[inert]'),
+        )
+        .map((control) => ({
+          role: control.role ?? 'button',
+          name: control.ariaLabel,
+          isChecked: control.ariaChecked,
+          isEnabled: control.ariaDisabled !== 'true',
+        }));
+      const focus = document.activeElement.ariaLabel;
+      return {
+        touches,
+        controls,
+        focus,
+        effects,
+        text: document.body.innerText,
+        secrets: { ...localStorage },
+      };
+    },
+    touches: () => touches,
+  };
+}
+
+/**
+ * Every tap of this driver is a double tap. The second touch is stamped 60–400 ms after the first,
+ * and sent once the first has had its whole effect, so it lands on whatever that revealed.
+ */
+class DoubleTapper extends BrowserApp {
+  seen = [];
+  pressed = [];
+
+  constructor(page, url, seed) {
+    super(page, url);
+    this.random = seededRandom(seed);
+  }
+
+  async launch({ now, ...options }) {
+    await this.page.addInitScript(shiftDate, Date.parse(now) - Date.now());
+    await this.page.addInitScript(installWatch);
+    await super.launch({ now: null, ...options });
+  }
+
+  async touch(point, time) {
+    const touches = await this.page.evaluate(() => window.watch.touches());
+    const send = (type, touchPoints) =>
+      this.devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: time / 1000 });
+    await Promise.all([send('touchStart', [point]), send('touchEnd', [])]);
+    const { touches: _, ...state } = await this.page.evaluate(
+      (count) => window.watch.state(count),
+      touches,
+    );
+    return state;
+  }
+
+  async tap(name, role = 'button', position = undefined) {
+    const { x, y, label } = await this.aimAt(name, role, position);
+    this.pressed.push({ role, name: label });
+    const time = Date.now();
+    const afterOne = await this.touch({ x, y }, time);
+    this.seen.push(...afterOne.controls.filter(({ isEnabled }) => isEnabled));
+    if (REPEATS.test(label)) return;
+
+    const nearby = { x: x + this.random(13) - 6, y: y + this.random(13) - 6 };
+    expect(await this.touch(nearby, time + 60 + this.random(341)), label).toEqual(afterOne);
+  }
+}
+
+module.exports = { DoubleTapper, REPEATS };
