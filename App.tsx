@@ -41,7 +41,7 @@ function CurrentScreen() {
 
   if (phase === 'failed') return <StartupErrorScreen />;
   if (phase === 'openElsewhere') return <OpenElsewhereScreen />;
-  if (phase === 'opening') return null;
+  if (phase === 'opening') return <Diary isOpening />;
   if (!hasAccepted) return <DisclaimerScreen />;
   if (hasLock && !isUnlocked) return <LockScreen key={generation} />;
   return <Diary />;

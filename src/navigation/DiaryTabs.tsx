@@ -46,7 +46,7 @@ interface Props {
 }
 
 export function DiaryTabs({ firstTab, onTab }: Props) {
-  const [{ place, moveTo }] = useState(usePlaceStore.getState);
+  const [{ place }] = useState(usePlaceStore.getState);
   const container = useNavigationContainerRef();
   const { bottom } = useSafeAreaInsets();
   // The name alone: a route's parameters hold dates and ids.
@@ -68,7 +68,7 @@ export function DiaryTabs({ firstTab, onTab }: Props) {
       initialState={place}
       onReady={noteScreen}
       onStateChange={(state) => {
-        moveTo(state);
+        usePlaceStore.getState().moveTo(state);
         withdrawProblem();
         noteScreen();
       }}

@@ -1,5 +1,6 @@
 import { useIsFocused, type RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HIDDEN_FROM_KEYBOARD } from '../components/ui/keyboardAccess';
 import { layout } from '../components/ui/layout';
@@ -17,6 +18,7 @@ import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { ItemsScreen } from '../screens/settings/ItemsScreen';
 import { LockSetupScreen } from '../screens/settings/LockSetupScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useStartupStore } from '../store/startupStore';
 import type { StackRoutes, TabName, TabRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -35,6 +37,12 @@ function NoticeWhileInView() {
 }
 const NOTICE = <NoticeWhileInView />;
 
+function OnceOpen({ children }: { children: ReactNode }) {
+  const isOpen = useStartupStore((state) => state.phase === 'ready');
+  return isOpen && children;
+}
+const screenLayout = ({ children }: { children: ReactNode }) => <OnceOpen>{children}</OnceOpen>;
+
 interface Props {
   route: RouteProp<TabRoutes>;
 }
@@ -46,7 +54,11 @@ export function TabStack({ route }: Props) {
   return (
     <View style={[layout.fill, !isFocused && HIDDEN_FROM_KEYBOARD]}>
       <PageNotice value={NOTICE}>
-        <Stack.Navigator initialRouteName={FIRST_SCREENS[route.name]} screenOptions={OPTIONS}>
+        <Stack.Navigator
+          initialRouteName={FIRST_SCREENS[route.name]}
+          screenOptions={OPTIONS}
+          screenLayout={screenLayout}
+        >
           <Stack.Screen name="TodayCard" getComponent={() => TodayScreen} />
           <Stack.Screen name="EditCard" getComponent={() => EditCardScreen} />
           <Stack.Screen name="DayList" getComponent={() => HistoryScreen} />

@@ -42,7 +42,7 @@ export const useStartupStore = create<StartupState>()((set, get) => ({
     const stopTiming = startTiming('startup');
     set({ phase: 'opening' });
     const failure = await attempt('startup', async () => {
-      await openDiaryDatabase(databaseFolder(), (phase) => set({ phase }));
+      await openDiaryDatabase(databaseFolder(), () => set({ phase: 'openElsewhere' }));
       const opened = await withDatabase(readOpenedDiary);
       if (opened) beginDiary(opened);
       else await startBlankDiary();

@@ -86,7 +86,8 @@ test('a first launch on a full disk works once there is space', async ({ onDisk:
 
 test('a damaged file gives way to a backup, which a double tap exports once', async ({ app }) => {
   await app.putOnDevice({ bytes: withDamage((await seededDevice(sample)).bytes) });
-  await app.launch();
+  // After a reload, a faked clock runs ahead of the times on touch events.
+  await app.launch({ now: null });
   await app.see(/file on this device is damaged/);
   await app.offerFile(small, () => app.tap('Restore backup'));
   await app.see(/will be deleted for good/);
@@ -99,6 +100,8 @@ test('a damaged file gives way to a backup, which a double tap exports once', as
   app.page.on('download', (file) => files.push(file));
   await app.tab('Settings');
   await app.doubleTap('Export backup');
+  // The choice can open under the finger, where a tap at once would count as one more repeat.
+  await app.page.waitForTimeout(600);
   const text = await app.exportedText(() => app.doubleTap('Export without a passphrase'));
   await expect(app.text(/^Backup made without a passphrase/)).toBeInViewport();
   expect(rowsOf(JSON.parse(text))).toEqual(rowsOf(small));

@@ -7,7 +7,6 @@ import { Tap } from './Tap';
 
 interface Props {
   role: 'radio' | 'checkbox';
-  shape?: 'chip';
   title: string;
   spokenName?: string;
   /** Spoken after the name. */

@@ -13,7 +13,6 @@ interface Props<Value> {
   name: string;
   options: RadioOption<Value>[];
   selected: Value | null;
-  shape?: 'chip';
   color?: ColorName;
   onSelect: (value: Value) => void;
 }

@@ -1,8 +1,8 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Refusal } from '../../lib/refusal';
 import type { StorageFaultKind } from '../../types/backup';
-import { claimStorage } from './claimStorage';
 import { MIGRATIONS } from './migrations';
+import { watchForOtherTab } from './otherTabs';
 import { statementsOn, type Sql } from './statements';
 import { faultIn, StorageFault } from './storageFaults';
 
@@ -17,8 +17,7 @@ const PRAGMAS =
 
 type Job<T> = (sql: Sql) => Promise<T>;
 
-/** Set once this app has the folder to itself. */
-let claimed: { folder: string | undefined } | null = null;
+let place: { folder: string | undefined } | null = null;
 let database: SQLiteDatabase | null = null;
 /** The same connection, once its file is in the newest format. */
 let ready: SQLiteDatabase | null = null;
@@ -90,14 +89,10 @@ async function open(folder: string | undefined): Promise<SQLiteDatabase> {
 /** Safe to call again after a failure. */
 export async function openDiaryDatabase(
   folder: string | undefined,
-  onStep: (step: 'openElsewhere' | 'opening') => void,
+  onOpenElsewhere: () => void,
 ): Promise<void> {
-  if (!claimed) {
-    await claimStorage(() => onStep('openElsewhere'));
-    onStep('opening');
-    claimed = { folder };
-  }
-  await takeTurn(() => open(folder));
+  place ??= { folder };
+  await takeTurn(() => open(folder)).finally(watchForOtherTab(onOpenElsewhere));
 }
 
 export function storageFault(): StorageFaultKind | null {
@@ -113,8 +108,8 @@ export function inTransaction<T>(job: Job<T>): Promise<T> {
 }
 
 async function inNewFile<T>(job: Job<T>): Promise<T> {
-  if (!claimed) throw new Error('The storage was never claimed');
-  const { folder } = claimed;
+  if (!place) throw new Error('The database has no folder yet');
+  const { folder } = place;
   await database?.closeAsync();
   database = ready = null;
   await deleteDatabaseAsync(FILE_NAME, folder);

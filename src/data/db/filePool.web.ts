@@ -3,6 +3,7 @@
 // is wrecked until a reload. Told by a result code, SQLite rolls back and carries on.
 // eslint-disable-next-line import/no-unresolved -- Named in metro.config.js.
 import { AccessHandlePoolVFS as ThrowingPool } from 'expo-sqlite-file-pool';
+import { claimFiles } from './claimFiles.web';
 
 const SQLITE_IOERR = 10;
 const SQLITE_FULL = 13;
@@ -22,8 +23,12 @@ for (const name of FILE_CALLS) {
   };
 }
 
+// Begun as the worker starts, while SQLite itself is still loading.
+const claim = claimFiles();
+
 export const AccessHandlePoolVFS = {
   async create(name: string, module: unknown) {
+    await claim;
     const pool = await ThrowingPool.create(name, module);
     // It fills only an empty pool. One cut short by a full disk would never have room for a journal.
     await pool.addCapacity(POOL_FILES - pool.getCapacity());
