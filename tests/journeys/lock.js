@@ -39,16 +39,18 @@ module.exports = (test) => {
     await app.startWith(sample);
     await app.setPin('2580');
     await app.openItems();
-    await app.tap('Rename Sadness');
+    await app.editItem('Sadness');
     await app.type('Name', 'Half typed');
     await lockAndUnlock(/Half typed/);
     await app.expectValue('Name', 'Half typed');
     await app.tap('Cancel');
+    await app.tap('Archive Sadness');
+    await lockAndUnlock(/Sadness.*archived/);
 
     await app.tab('Reports');
     await app.tap('Preview');
     await app.find('button', 'Print');
-    await lockAndUnlock(/Diary card report/);
+    await lockAndUnlock(/<title>report-/);
     await app.find('button', 'Share PDF');
 
     await app.tab('Settings');

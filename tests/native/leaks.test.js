@@ -17,71 +17,75 @@ function recordLogs() {
 
 afterEach(() => jest.restoreAllMocks());
 
-appTest('typed text reaches no event or log, and an erase leaves none of it', async (app) => {
-  const logs = recordLogs();
-  device.failureText = `Failed on "${MARKER}"`;
-  async function failThenRetry(button) {
-    device.failSql(/COMMIT/);
-    await app.tap(button);
-    await app.see(/^Could not save/);
-    await app.tap(button);
-  }
+appTest(
+  'a release logs nothing, typed text reaches no event, and an erase leaves none of it',
+  async (app) => {
+    const logs = recordLogs();
+    device.failureText = `Failed on "${MARKER}"`;
+    async function failThenRetry(button) {
+      device.failSql(/COMMIT/);
+      await app.tap(button);
+      await app.see(/could not (be )?save/i);
+      await app.tap(button);
+    }
 
-  await app.firstRun();
-  await app.tap('Add medication');
-  await app.type('Name', MARKER);
-  await failThenRetry('Add');
-  await app.answer(MARKER, 'Yes');
-  await app.type('Notes', MARKER);
-  await failThenRetry('Complete');
-  await app.type('Notes', `${MARKER} unsaved`);
+    await app.firstRun();
+    await app.tap('Add medication');
+    await app.type('Name', MARKER);
+    await failThenRetry('Add');
+    await app.answer(MARKER, 'Yes');
+    await app.type('Notes', MARKER);
+    await failThenRetry('Complete');
+    await app.edit();
+    await app.type('Notes', `${MARKER} unsaved`);
 
-  await app.tab('Chains');
-  await app.tap('New chain');
-  await app.tap('Add link');
-  for (const label of [
-    'Title',
-    'Vulnerabilities',
-    'Prompting event',
-    'Link 1',
-    'Consequences',
-    'Solution skills',
-    'Different response',
-  ]) {
-    await app.type(label, MARKER);
-  }
-  await failThenRetry('Complete');
+    await app.tab('Chains');
+    await app.tap('New chain');
+    await app.tap('Add link');
+    for (const label of [
+      'Title',
+      'Vulnerabilities',
+      'Prompting event',
+      'Link 1',
+      'Consequences',
+      'Solution skills',
+      'Different response',
+    ]) {
+      await app.type(label, MARKER);
+    }
+    await failThenRetry('Complete');
 
-  await app.tab('Reports');
-  await app.type('Name or initials', MARKER);
-  await app.type('To talk about', MARKER);
-  device.broken = new Set(['share', 'print']);
-  await app.tap('Preview');
-  await app.tap('Share PDF');
-  await app.tap('Print');
-  device.broken.clear();
-  await app.exportBackup(MARKER);
-  await app.pickFile(`{"schemaVersion": 1, ${MARKER}`);
-  await app.see(/damaged/);
-  await app.setPin('2580');
+    await app.nameReport(MARKER);
+    await app.type('To talk about', MARKER);
+    device.broken = new Set(['share', 'print']);
+    await app.tap('Preview');
+    await app.tap('Share PDF');
+    await app.tap('Print');
+    device.broken.clear();
+    await app.exportBackup(MARKER);
+    await app.pickFile(`{"schemaVersion": 1, ${MARKER}`);
+    await app.see(/damaged/);
+    await app.setPin('2580');
 
-  const events = queued();
-  expect(events).toEqual(
-    expect.arrayContaining([
-      { type: 'error', code: 'save' },
-      { type: 'error', code: 'share' },
-      { type: 'screen', name: 'ChainEditor' },
-    ]),
-  );
-  expect(JSON.stringify([events, logs])).not.toContain(MARKER);
-  expect(JSON.stringify(device.dump())).toContain(MARKER);
+    const events = queued();
+    expect(events).toEqual(
+      expect.arrayContaining([
+        { type: 'error', code: 'save' },
+        { type: 'error', code: 'share' },
+        { type: 'screen', name: 'ChainEditor' },
+      ]),
+    );
+    expect(JSON.stringify(events)).not.toContain(MARKER);
+    expect(logs).toEqual([]);
+    expect(JSON.stringify(device.dump())).toContain(MARKER);
 
-  await app.eraseAll();
-  await app.tab('Reports');
-  await app.expectValue('Name or initials', '');
-  expect(device.databaseBytes().includes(MARKER)).toBe(false);
-  expect([device.files.size, device.secrets.size]).toEqual([0, 0]);
-});
+    await app.eraseAll();
+    await app.tab('Reports');
+    await app.expectValue('To talk about', '');
+    expect(device.databaseBytes().includes(MARKER)).toBe(false);
+    expect([device.files.size, device.secrets.size]).toEqual([0, 0]);
+  },
+);
 
 appTest('opting out drops the queue and records nothing more', async (app) => {
   await app.firstRun();
@@ -100,7 +104,7 @@ appTest('a crash shows a recovery screen, records a code alone and loses nothing
   await app.firstRun();
   await app.type('Notes', MARKER);
   const rules = require('../../src/domain/history/historyRules');
-  const broken = jest.spyOn(rules, 'withGaps').mockImplementation(() => {
+  jest.spyOn(rules, 'historyRows').mockImplementation(() => {
     throw new Error(MARKER);
   });
   await app.tab('History');
@@ -108,7 +112,7 @@ appTest('a crash shows a recovery screen, records a code alone and loses nothing
   expect(queued()).toContainEqual({ type: 'error', code: 'crash' });
   expect(JSON.stringify(queued())).not.toContain(MARKER);
 
-  broken.mockRestore();
+  // The screen that crashed would crash again, so the diary reopens on Today.
   await app.tap('Reopen the diary');
   await app.expectValue('Notes', MARKER);
 });

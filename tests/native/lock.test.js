@@ -107,12 +107,13 @@ appTest('with a lock set, the app switcher shows no content', async (app) => {
 appTest('a backup that is ready only after the lock is never handed out', async (app) => {
   await app.firstRun();
   await app.setPin('2580');
+  const exportButton = await app.prepareExport();
   let finishReading;
   device.beforeSql = () => {
     device.beforeSql = null;
     return new Promise((resume) => (finishReading = resume));
   };
-  await app.tap('Export backup');
+  await app.tap(exportButton);
   await app.leaveFor(61_000);
   await app.act(finishReading);
   await app.enterPin('2580');

@@ -18,11 +18,13 @@ function shiftDate(by) {
 
 /** Runs in the page. `state()` waits until the app is at rest, then tells all that a tap can change. */
 function installWatch() {
+  // Counted in frames and timers, not milliseconds, so that a busy machine changes nothing.
+  const QUIET_FRAMES = 2;
   // A list adds its next rows after 50 ms.
-  const QUIET_MS = 65;
+  const SHORT_MS = 50;
   const effects = [];
-  let [lastStir, unanswered, touches] = [0, 0, 0];
-  const stir = () => (lastStir = performance.now());
+  let [quietFrames, unanswered, touches] = [0, 0, 0];
+  const stir = () => (quietFrames = 0);
   new MutationObserver(stir).observe(document, {
     subtree: true,
     childList: true,
@@ -49,21 +51,35 @@ function installWatch() {
     }
   };
 
-  // A notice that went by itself between two touches would look like the second one's doing.
-  const { setTimeout } = window;
-  window.setTimeout = (work, delay, ...rest) =>
-    setTimeout(work, delay > 5000 ? 2 ** 30 : delay, ...rest);
+  const { setTimeout, clearTimeout } = window;
+  const shortTimers = new Set();
+  window.setTimeout = (work, delay = 0, ...rest) => {
+    const fire = () => {
+      if (shortTimers.delete(id)) stir();
+      work(...rest);
+    };
+    // A notice that went by itself between two touches would look like the second one's doing.
+    const id = setTimeout(fire, delay > 5000 ? 2 ** 30 : delay);
+    if (delay <= SHORT_MS) shortTimers.add(id);
+    return id;
+  };
+  window.clearTimeout = (id) => {
+    shortTimers.delete(id);
+    clearTimeout(id);
+  };
 
   const isWorking = () => document.querySelector('[role=progressbar]')?.checkVisibility();
   const isPicking = () => document.querySelector('input[type=file]');
-  const isBusy = () => unanswered > 0 || (isWorking() && !isPicking());
+  const isBusy = () => unanswered + shortTimers.size > 0 || (isWorking() && !isPicking());
   window.watch = {
     async state(touchesSoFar) {
       stir();
-      while (touches <= touchesSoFar || isBusy() || performance.now() - lastStir < QUIET_MS)
+      while (touches <= touchesSoFar || isBusy() || quietFrames < QUIET_FRAMES) {
+        quietFrames++;
         await new Promise((resume) =>
-          setTimeout(() => requestIdleCallback(resume, { timeout: 250 }), 10),
+          requestAnimationFrame(() => requestIdleCallback(resume, { timeout: 250 })),
         );
+      }
       const controls = [
         ...document.querySelectorAll(
           '#root :is(button, [role=button], [role=radio], [role=checkbox], [role=switch])',

@@ -23,7 +23,7 @@ test('only the stores that belong to the device outlive a diary', () => {
     (file) =>
       /Store\.ts$/.test(file) && /\bcreate[<(]/.test(readFileSync(`src/store/${file}`, 'utf8')),
   );
-  const ofTheDevice = /^(clock|crisis|lock|startup|storage)Store/;
+  const ofTheDevice = /^(clock|crisis|lock|recovery|startup|storage)Store/;
   expect(lasting.filter((file) => !ofTheDevice.test(file))).toEqual([]);
   expect(lasting).toContain('lockStore.ts');
 });
