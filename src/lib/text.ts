@@ -35,7 +35,7 @@ export function lengthProblem(subject: string, text: string, limit: number): str
 /** Hebrew, Arabic and their neighbours, as the first letter. */
 const STARTS_RIGHT_TO_LEFT = /^\P{L}*?(?=\p{L})[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 
-export interface Passage {
+interface Passage {
   text: string;
   direction: 'ltr' | 'rtl';
 }

@@ -71,8 +71,8 @@ export function reopenCard(date: Day): void {
   editCard(date, (form) => form);
 }
 
-export function answerItems(date: Day, itemIds: string[], answer: Answer): void {
-  editCard(date, (form) => itemIds.reduce((next, id) => withAnswer(next, id, answer), form));
+export function answerItem(date: Day, itemId: string, answer: Answer): void {
+  editCard(date, (form) => withAnswer(form, itemId, answer));
 }
 
 export function writeNote(date: Day, note: string): void {

@@ -4,7 +4,7 @@
 const WINDOW_MS = 500;
 const SAME_SPOT_PX = 24;
 
-export interface Spot {
+interface Spot {
   x: number;
   y: number;
 }

@@ -1,7 +1,7 @@
 import type { DayCard, Day, DayRange } from '../../types/diary';
 import type { Sql } from '../db/connection';
 
-export interface CardOutline extends Pick<DayCard, 'date' | 'status'> {
+interface CardOutline extends Pick<DayCard, 'date' | 'status'> {
   noteStart: string;
   /** The labels that the card recorded for its behaviors acted on, in card order. */
   actedOn: string[];

@@ -7,7 +7,7 @@ const RECENT_SKILLS_MAX = 8;
 /** Shown until some skill has been used, so that the section never starts empty. */
 const FIRST_SKILLS = ['Wise Mind', 'STOP', 'TIPP'];
 
-export interface SkillGroup {
+interface SkillGroup {
   title: string;
   lines: CardLine[];
 }

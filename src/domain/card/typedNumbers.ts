@@ -7,7 +7,6 @@ import { amountAnswer, countAnswer } from './answerRules';
 export interface NumberRule {
   max: number;
   isWhole: boolean;
-  numberIn: (answer: Answer) => number | null;
   answerFor: (number: number | null) => Answer;
   fieldName: (label: string) => string;
   expected: string;
@@ -16,7 +15,6 @@ export interface NumberRule {
 export const COUNT_RULE: NumberRule = {
   max: COUNT_MAX,
   isWhole: true,
-  numberIn: (answer) => answer.count,
   answerFor: countAnswer,
   fieldName: (label) => `${label} count`,
   expected: `a whole number from 0 to ${COUNT_MAX}`,
@@ -25,7 +23,6 @@ export const COUNT_RULE: NumberRule = {
 export const AMOUNT_RULE: NumberRule = {
   max: AMOUNT_MAX,
   isWhole: false,
-  numberIn: (answer) => answer.amount,
   answerFor: amountAnswer,
   fieldName: (label) => label,
   expected: `a number from 0 to ${formatNumber(AMOUNT_MAX)}, with up to two decimals`,

@@ -7,7 +7,7 @@ import type { Day, DayRange, DayStatus, SaveStatus } from '../../types/diary';
 export type ListedDay =
   | { date: Day; status: SaveStatus; actedOn: string[]; noteExcerpt: string }
   | { date: Day; status: 'behindPro' };
-export type HistoryRow = ListedDay | { date: Day; status: 'gap'; range: DayRange };
+type HistoryRow = ListedDay | { date: Day; status: 'gap'; range: DayRange };
 export type DayMark = DayStatus | 'behindPro';
 
 /** The cards of one month and of the time before it. */

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { AnswerRow } from '../../components/card/AnswerRow';
 import { withTyped } from '../../domain/card/cardForm';
 import { useAnswer } from '../../hooks/useAnswer';
-import { answerItems, editCard, useCardStore } from '../../store/cardStore';
+import { answerItem, editCard, useCardStore } from '../../store/cardStore';
 import type { CardLine } from '../../types/card';
 import type { Day } from '../../types/diary';
 
@@ -21,7 +21,7 @@ export const LiveRow = memo(function LiveRow({ date, ...line }: Props) {
       line={line}
       answer={answer}
       mistyped={mistyped}
-      onAnswer={(next) => answerItems(date, [itemId], next)}
+      onAnswer={(next) => answerItem(date, itemId, next)}
       onType={(rule, text) => editCard(date, (form) => withTyped(form, itemId, rule, text))}
     />
   );

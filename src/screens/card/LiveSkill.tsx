@@ -3,7 +3,7 @@ import { SkillTile } from '../../components/card/SkillTile';
 import { Usefulness } from '../../components/card/Usefulness';
 import { isAnswered } from '../../domain/card/answerRules';
 import { useAnswer } from '../../hooks/useAnswer';
-import { answerItems } from '../../store/cardStore';
+import { answerItem } from '../../store/cardStore';
 import type { CardLine } from '../../types/card';
 import type { Answer, Day } from '../../types/diary';
 
@@ -24,7 +24,7 @@ export const LiveSkill = memo(function LiveSkill({
   const { itemId } = line;
 
   function check(answer: Answer) {
-    answerItems(date, [itemId], answer);
+    answerItem(date, itemId, answer);
     // In the list, a scale that opened by itself would push the next skills from under the finger.
     if (isAnswered(answer) && !isInList) onRate(itemId);
     else if (isBeingRated) onRate(null);
@@ -46,10 +46,6 @@ export function LiveUsefulness({ date, line: { itemId, label } }: { date: Day; l
   const answer = useAnswer(date, itemId);
   if (!isAnswered(answer)) return null;
   return (
-    <Usefulness
-      label={label}
-      answer={answer}
-      onAnswer={(next) => answerItems(date, [itemId], next)}
-    />
+    <Usefulness label={label} answer={answer} onAnswer={(next) => answerItem(date, itemId, next)} />
   );
 }

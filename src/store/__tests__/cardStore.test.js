@@ -106,7 +106,7 @@ test('under any sequence of actions, no label changes, no null becomes 0 and no 
 
         if (action === 'answer' || action === 'clear') {
           const answer = action === 'clear' ? BLANK : ANSWERS[item.kind](n);
-          app.answerItems(date, [item.id], answer);
+          app.answerItem(date, item.id, answer);
           model.unsaved[`${date} ${item.id}`] = answer;
         } else if (action === 'draft' || action === 'complete') {
           await app.card.save(date, action);
@@ -156,9 +156,9 @@ describe('with a card of Anger 4 yesterday', () => {
       return new Promise((resume) => setTimeout(resume, 500));
     };
     const loading = app.card.load(yesterday);
-    app.answerItems(yesterday, [anger], rated(0));
+    app.answerItem(yesterday, anger, rated(0));
     await app.card.save(yesterday, 'draft');
-    app.answerItems(TODAY, [anger], rated(2));
+    app.answerItem(TODAY, anger, rated(2));
     await Promise.all([loading, app.card.save(TODAY, 'complete')]);
     expect(values()).toEqual([
       { date: yesterday, value: 4 },
@@ -169,7 +169,7 @@ describe('with a card of Anger 4 yesterday', () => {
 
   test('saves tapped at once give one whole card with the last status', async () => {
     await app.card.load(TODAY);
-    app.answerItems(TODAY, [anger], rated(2));
+    app.answerItem(TODAY, anger, rated(2));
     await Promise.all(
       ['complete', 'draft', 'complete'].map((status) => app.card.save(TODAY, status)),
     );
@@ -182,9 +182,9 @@ describe('with a card of Anger 4 yesterday', () => {
 
   test('an answer given while a save runs stays as unsaved work', async () => {
     await app.card.load(yesterday);
-    app.answerItems(yesterday, [anger], rated(1));
+    app.answerItem(yesterday, anger, rated(1));
     const saving = app.card.save(yesterday, 'complete');
-    app.answerItems(yesterday, [anger], rated(4));
+    app.answerItem(yesterday, anger, rated(4));
     await saving;
     await app.idle();
     device.killApp();
