@@ -49,6 +49,26 @@ module.exports = (test) => {
     await app.expectValue('Notes', '');
   });
 
+  test('a dialog keeps its day through midnight and through an hour away', async (app) => {
+    await app.startWith(angerDiary({ 0: 2 }), { now: '2027-01-07T04:59:00Z' });
+    await app.tap('Add something to talk about');
+    await app.type('To talk about', 'The call with');
+    await app.passTime(120_000);
+    await app.expectValue('To talk about', 'The call with');
+    await app.tap('Done');
+    await app.see('Today, Jan 7');
+
+    await app.type('Notes', 'Keep this');
+    await app.openDay('2027-01-04');
+    await app.type('Notes', 'Not this');
+    await app.tap('Discard');
+    await app.leaveFor(HOUR + 1000);
+    await app.tap('Discard changes');
+    await app.see('Today, Jan 7');
+    await app.expectValue('Notes', 'Keep this');
+    await app.dontSee('Unsaved changes on');
+  });
+
   test('a card saved in Auckland keeps its date in Los Angeles', async (app) => {
     await app.startWith(angerDiary({ 1: 5 }), { zone: 'America/Los_Angeles' });
     await app.see('Today, Jan 6');

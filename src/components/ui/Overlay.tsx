@@ -13,6 +13,7 @@ import { unreachableProps } from './keyboardAccess';
 import { layout } from './layout';
 
 const CountOverlays = createContext<(change: (count: number) => number) => void>(() => {});
+const IsCovered = createContext(false);
 
 interface Props {
   children: ReactNode;
@@ -31,10 +32,18 @@ export function OverlayHost({ children }: Props) {
         style={layout.fill}
         {...unreachableProps(count > 0)}
       >
-        {children}
+        <IsCovered value={count > 0}>{children}</IsCovered>
       </View>
     </CountOverlays>
   );
+}
+
+/** Follows `value`, but not while an overlay is up: a dialog stays about what it was opened on. */
+export function useSteadyUnderOverlay<Value>(value: Value): Value {
+  const isCovered = useContext(IsCovered);
+  const [steady, setSteady] = useState(value);
+  if (!isCovered && steady !== value) setSteady(value);
+  return isCovered ? steady : value;
 }
 
 /** Draws above the app for as long as it is mounted. */

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { CardHint } from '../../components/card/CardHint';
 import { WeekStrip } from '../../components/card/WeekStrip';
+import { useSteadyUnderOverlay } from '../../components/ui/Overlay';
 import { wordOtherDay } from '../../domain/card/cardWording';
 import { lastSevenDays } from '../../domain/card/weekRules';
 import { monthAndDay, shortDate } from '../../lib/dayLabels';
@@ -70,7 +71,7 @@ function AroundTheCard({ date, today }: { date: Day; today: Day }) {
 export function TodayScreen() {
   const tab = useNavigation().getParent<BottomTabNavigationProp<ParamListBase>>();
   const today = useClockStore((state) => state.today);
-  const date = useTodayTabStore((state) => state.heldDate) ?? today;
+  const date = useSteadyUnderOverlay(useTodayTabStore((state) => state.heldDate) ?? today);
   const show = useTodayTabStore((state) => state.show);
   const showToday = useTodayTabStore((state) => state.showToday);
 
