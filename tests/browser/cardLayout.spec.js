@@ -80,6 +80,12 @@ test('the personal card’s hard day is at most 1,850 px, with cells a thumb can
     );
   expect(small).toEqual([]);
   expect(await axeFinds()).toEqual([]);
+
+  // Another day's card starts at its top, not among the skills.
+  await app.tabAgain('Today');
+  await app.see('Today, Jan 7');
+  await app.find('heading', 'Notes');
+  await expect(app.control('heading', 'Emotions')).toBeInViewport();
 });
 
 test('at 320 px with 200% text no word breaks, and the bars leave over half the screen', async ({

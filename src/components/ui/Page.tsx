@@ -17,10 +17,13 @@ interface Props {
   scrolls?: boolean;
   /** True when no tab bar keeps the page clear of the home bar. */
   standsAlone?: boolean;
+  /** When it changes, the content starts again from its top. */
+  contentKey?: string;
   children: ReactNode;
 }
 
-export function Page({ top, bottom, scrolls = true, standsAlone = false, children }: Props) {
+export function Page(props: Props) {
+  const { top, bottom, scrolls = true, standsAlone = false, contentKey, children } = props;
   const insets = useSafeAreaInsets();
   const notice = useContext(PageNotice);
   const [barHeight, setBarHeight] = useState(0);
@@ -38,6 +41,7 @@ export function Page({ top, bottom, scrolls = true, standsAlone = false, childre
       )}
       {scrolls ? (
         <FormScroll
+          key={contentKey}
           barHeight={barHeight}
           style={layout.fill}
           contentContainerStyle={[layout.column, styles.content]}

@@ -70,7 +70,7 @@ export function DayCardScreen(props: Props) {
     if (isToCome) return <AppText color="secondary">This day has not come yet.</AppText>;
     if (card === undefined) return <Pending failure={failure} onRetry={retry} />;
     if (card && isReadOnly) return <ReadOnlyCard card={card} />;
-    return <CardBody key={date} date={date} stored={card} />;
+    return <CardBody date={date} stored={card} />;
   }
 
   function bottom() {
@@ -106,9 +106,8 @@ export function DayCardScreen(props: Props) {
       onCrisisHelp={showCrisisHelp}
     />
   );
-  // Keyed, so that a finished card starts at its top and not where the editor was scrolled to.
   return (
-    <Page key={String(isReadOnly)} top={header} bottom={bottom()}>
+    <Page contentKey={`${date} ${isReadOnly}`} top={header} bottom={bottom()}>
       <CardColumn>
         {children}
         {body()}
