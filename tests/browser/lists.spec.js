@@ -20,8 +20,10 @@ test('far down History few rows are mounted, and Back returns to them', async ({
   await app.tap('Buy');
   await app.find('button', 'Edit');
   await app.tap('Back');
-  await expect.poll(async () => (await inView()).join()).toMatch(/September.*Complete/);
+  await expect(app.text('September 2026')).toBeInViewport();
+  await expect(rows.first()).toHaveAccessibleName(/September.*Complete/);
 
+  await app.scrollToEnd(/^Card of \w+, August 15, 2026/);
   await page.waitForTimeout(300);
   const before = await inView();
   await app.tap(before[1]);

@@ -1,6 +1,14 @@
 const { angerDiary, makeCard } = require('../support/diaries');
 
 module.exports = (test) => {
+  test('an empty History leads to today’s card, wherever Today was left', async (app) => {
+    await app.startWith(angerDiary({}));
+    await app.openDay('2027-01-04');
+    await app.tab('History');
+    await app.tap('Open the card');
+    await app.see('Today, Jan 6');
+  });
+
   test('missing days lead to their cards, and the list follows the month', async (app, expect) => {
     const diary = angerDiary({ '-2': 1, '-6': 2 });
     diary.dayCards[0].note = 'A hard day\nהיום היה קשה!';

@@ -13,12 +13,13 @@ import { PageList } from '../../components/ui/PageList';
 import { PageTitle } from '../../components/ui/PageTitle';
 import { Pending } from '../../components/ui/Pending';
 import { historyRows, type DayMark } from '../../domain/history/historyRules';
+import { useAccess } from '../../hooks/useAccess';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { dateWithYear } from '../../lib/dayLabels';
 import { mayOpenCard, useCardStore } from '../../store/cardStore';
-import { useClockStore } from '../../store/clockStore';
 import { useHistoryStore } from '../../store/historyStore';
 import { useProStore } from '../../store/proStore';
+import { useTodayTabStore } from '../../store/todayTabStore';
 import type { Day } from '../../types/diary';
 import { HistoryCalendar } from './HistoryCalendar';
 
@@ -31,7 +32,7 @@ function RoomToScroll() {
 
 export function HistoryScreen() {
   const navigation = useNavigation();
-  const today = useClockStore((state) => state.today);
+  const { isPro, today } = useAccess();
   const listing = useHistoryStore((state) => state.listing);
   const failure = useHistoryStore((state) => state.failure);
   const refresh = useHistoryStore((state) => state.refresh);
@@ -45,14 +46,24 @@ export function HistoryScreen() {
       const hasCard = mark !== null && mark !== 'missing';
       const go = () => navigation.navigate(hasCard ? 'DayDetail' : 'EditCard', { date });
       if (mayOpenCard(date)) go();
-      else void useProStore.getState().offer('history', go);
+      else {
+        void useProStore.getState().offer('history', () => {
+          void useHistoryStore.getState().chooseMonth(date);
+          go();
+        });
+      }
     },
     [navigation],
   );
 
+  function openToday() {
+    useTodayTabStore.getState().showToday();
+    navigation.navigate('Today');
+  }
+
   const header = (
     <>
-      <PageTitle title="History" subtitle="Each card, with the names it was saved under" />
+      <PageTitle title="History" subtitle="The days you have logged" />
       <DayLinks title="Not yet saved" color="amber" days={unsavedDays} onOpen={open} />
       {failure === null && <HistoryCalendar onOpen={open} />}
     </>
@@ -73,7 +84,7 @@ export function HistoryScreen() {
         title="Fill in today's card."
         detail="The days you save will be listed here."
       >
-        <Button look="primary" title="Open the card" onPress={() => navigation.navigate('Today')} />
+        <Button look="primary" title="Open the card" onPress={openToday} />
       </EmptyState>
     );
   }
@@ -81,6 +92,8 @@ export function HistoryScreen() {
   return (
     <Page scrolls={false}>
       <PageList
+        // Pro makes every older row taller, so no place in the list holds. It starts at the calendar.
+        key={String(isPro)}
         data={failure ? [] : rows}
         keyExtractor={(row) => row.date}
         renderItem={({ item }) =>
