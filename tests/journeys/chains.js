@@ -7,6 +7,7 @@ module.exports = (test) => {
     await app.firstRun();
     await app.tab('Chains');
     await app.tap('New chain');
+    await app.see('No chain yet');
     await app.type('Title', 'After the call');
     await app.tap('Substance use', 'radio');
     for (const [index, text] of ['One', 'Two', 'Three'].entries()) {
@@ -46,6 +47,7 @@ module.exports = (test) => {
     await app.tap('Delete');
     await app.tap('Delete chain');
     await app.see('Start a chain.');
+    await app.see('The chain was deleted.');
   });
 
   test('a chain open in two tabs is one form, and deleting it closes both', async (app) => {

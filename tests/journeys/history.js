@@ -26,6 +26,10 @@ module.exports = (test) => {
     await app.tap('Back');
     await app.find('button', 'Card of Saturday, January 2, 2027, Draft');
     await app.tap('No card: Tue, Jan 5. Fill in');
+    await app.save();
+    await app.tap('Delete');
+    await app.tap('Delete card');
+    await app.tap('No card: Tue, Jan 5. Fill in');
     await app.save('Save draft');
     await app.tap('Back');
     await app.find('button', 'Card of Tuesday, January 5, 2027, Draft');

@@ -14,7 +14,7 @@ interface Props {
   isSaved: boolean;
   failure: { message: string; retry: SaveStatus | null } | null;
   /** The state line's words while there is nothing else to say. */
-  restingWords?: string;
+  restingWords: string;
   onSave: (status: SaveStatus) => void;
   onDiscard: () => void;
   /** Offered in Discard's place while nothing has changed. */

@@ -1,7 +1,7 @@
 import { dateWithYear, monthAndDay, shortDate } from '../../lib/dayLabels';
 import { rangeLength } from '../../lib/days';
 import type { CardLine } from '../../types/card';
-import { ITEM_KINDS, type Day, type DayStatus, type Entry, type ItemKind } from '../../types/diary';
+import { ITEM_KINDS, type Day, type Entry, type ItemKind } from '../../types/diary';
 import { isAnswered } from './answerRules';
 import { RATING_SCALE, wordScale } from './answerWording';
 
@@ -15,13 +15,6 @@ export const SECTION_PROMPTS: Record<ItemKind, string> = {
   skill: 'Tap the ones you used',
   amount: 'How much, or how many?',
   medication: 'Did you take it?',
-};
-
-/** What the save bar says of a card with no changes. */
-export const RESTING_WORDS: Record<DayStatus, string> = {
-  missing: 'No card yet',
-  draft: 'Saved as a draft',
-  complete: 'No changes',
 };
 
 const BLANK_WORDS: Record<ItemKind, { one: string; all: string }> = {

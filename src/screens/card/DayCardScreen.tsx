@@ -9,7 +9,6 @@ import { Message } from '../../components/ui/Message';
 import { Page } from '../../components/ui/Page';
 import { Pending } from '../../components/ui/Pending';
 import { earliestOpenDay } from '../../domain/access/accessRules';
-import { RESTING_WORDS } from '../../domain/card/cardWording';
 import { useAccess } from '../../hooks/useAccess';
 import { useOpenCard } from '../../hooks/useOpenCard';
 import { isStillToCome, reopenCard, useCardStore } from '../../store/cardStore';
@@ -19,16 +18,16 @@ import { useRecentDaysStore } from '../../store/recentDaysStore';
 import type { Day } from '../../types/diary';
 import { EditorSaveBar } from '../EditorSaveBar';
 import { CardBody } from './CardBody';
+import { CardDeleteButton } from './CardDeleteButton';
 import { ReadOnlyCard } from './ReadOnlyCard';
 
 interface Props {
   date: Day;
   onChangeDate: (date: Day) => void;
+  /** Given on a screen of the card's own, which also offers Delete. */
   onBack?: () => void;
   /** Shows a draft read-only too, until Edit is pressed. */
   opensReadOnly?: boolean;
-  /** Stands beside Edit. */
-  deleteButton?: ReactNode;
   /** Follows the read-only card. */
   ending?: ReactNode;
   /** Shown above the card. */
@@ -37,7 +36,7 @@ interface Props {
 
 /** The one screen for a day's card: the editor, or the read-only card once it is finished. */
 export function DayCardScreen(props: Props) {
-  const { date, onChangeDate, onBack, opensReadOnly, deleteButton, ending, children } = props;
+  const { date, onChangeDate, onBack, opensReadOnly, ending, children } = props;
   const access = useAccess();
   const { mayOpen, card, failure, retry } = useOpenCard(date);
   const [editedDate, setEditedDate] = useState<Day | null>(null);
@@ -80,7 +79,7 @@ export function DayCardScreen(props: Props) {
         <>
           <Message tone="done" text={wasJustSaved ? 'Saved' : null} />
           <ButtonRow>
-            {deleteButton}
+            {onBack && <CardDeleteButton date={date} />}
             <Button icon="edit-2" title="Edit" onPress={edit} />
           </ButtonRow>
         </>
@@ -90,7 +89,8 @@ export function DayCardScreen(props: Props) {
       <EditorSaveBar
         store={useCardStore}
         formKey={date}
-        restingWords={RESTING_WORDS[card?.status ?? 'missing']}
+        noun="card"
+        status={card?.status}
         onCancel={card?.status === 'complete' ? () => leave(date) : undefined}
       />
     );

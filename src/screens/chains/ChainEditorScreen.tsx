@@ -6,6 +6,7 @@ import { PageTitle } from '../../components/ui/PageTitle';
 import { Pending } from '../../components/ui/Pending';
 import { StatusBadge } from '../../components/ui/StatusBadge';
 import { closeDeletedChain, useChainEvents, useChainStore } from '../../store/chainStore';
+import { announce } from '../../store/noticeStore';
 import { EditorDeleteButton } from '../EditorDeleteButton';
 import { EditorSaveBar } from '../EditorSaveBar';
 import { ChainDayAndBehavior, ChainTextField } from './ChainFields';
@@ -28,6 +29,11 @@ export function ChainEditorScreen({ route }: Props) {
     if (isDeleted && isFocused) navigation.goBack();
   }, [isDeleted, isFocused, navigation]);
 
+  function close() {
+    closeDeletedChain(id);
+    announce('The chain was deleted.');
+  }
+
   const top = (
     <>
       <BackButton onPress={navigation.goBack} />
@@ -43,7 +49,10 @@ export function ChainEditorScreen({ route }: Props) {
   }
 
   return (
-    <Page top={top} bottom={<EditorSaveBar store={useChainStore} formKey={id} />}>
+    <Page
+      top={top}
+      bottom={<EditorSaveBar store={useChainStore} formKey={id} noun="chain" status={status} />}
+    >
       <PageTitle title="Behavior chain" subtitle="It goes into a report only if you choose" />
       <ChainTextField chainId={id} name="title" />
       <ChainDayAndBehavior chainId={id} />
@@ -59,7 +68,7 @@ export function ChainEditorScreen({ route }: Props) {
           formKey={id}
           noun="chain"
           warning="The chain and any unsaved changes to it will be removed."
-          onDeleted={() => closeDeletedChain(id)}
+          onDeleted={close}
         />
       )}
     </Page>
