@@ -34,6 +34,8 @@ export interface CardLine {
   renamedTo: string | null;
   /** The day it replaced another item, when that came after the card's day. */
   beganOn: Day | null;
+  /** Archived by the card's day, and here only because the card already holds it. */
+  isArchived: boolean;
   /** Offered, but stored only if it is answered by hand. */
   isAddedSince: boolean;
 }

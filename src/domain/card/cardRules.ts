@@ -18,6 +18,12 @@ function laterStart(item: Item, items: Item[], date: Day): Day | null {
   return start && date < start ? start : null;
 }
 
+/** A replacement that ended on the day it began, as a mistyped dose does, belongs to no day. */
+function isOnNewCard(item: Item, items: Item[], date: Day): boolean {
+  if (!item.archived) return true;
+  return wasNotYetArchived(item, date) && laterStart(item, items, date) !== item.archivedOn;
+}
+
 interface Sheet {
   date: Day;
   today: Day;
@@ -34,7 +40,7 @@ interface Sheet {
 export function cardLines({ date, today, items, stored, touchedIds }: Sheet): CardLine[] {
   const entries = entriesByItem(stored);
   const isPastCard = stored !== null && date < today;
-  const isOffered = (item: Item) => (stored ? !item.archived : wasNotYetArchived(item, date));
+  const isOffered = (item: Item) => (stored ? !item.archived : isOnNewCard(item, items, date));
   return items
     .filter((item) => isOffered(item) || entries.has(item.id) || touchedIds.includes(item.id))
     .map((item) => {
@@ -49,6 +55,7 @@ export function cardLines({ date, today, items, stored, touchedIds }: Sheet): Ca
         label,
         renamedTo: label === item.label ? null : item.label,
         beganOn,
+        isArchived: !wasNotYetArchived(item, date),
         isAddedSince: !entry && item.kind !== 'skill' && (isPastCard || beganOn !== null),
       };
     });

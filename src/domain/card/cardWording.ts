@@ -43,7 +43,13 @@ export function wordOtherDay(date: Day, today: Day): string {
 }
 
 /** The small line under an item's name in the editor. */
-export function lineHint({ renamedTo, beganOn, isAddedSince }: CardLine): string | null {
+export function lineHint({
+  renamedTo,
+  beganOn,
+  isArchived,
+  isAddedSince,
+}: CardLine): string | null {
+  if (isArchived) return 'archived';
   if (renamedTo !== null) return `now ${renamedTo}`;
   if (beganOn !== null) return `from ${monthAndDay(beganOn)}`;
   return isAddedSince ? 'added since' : null;

@@ -8,6 +8,7 @@ import { lastSevenDays } from '../weekRules';
 const [SATURDAY, SUNDAY, MONDAY, TUESDAY, TODAY] = [2, 3, 4, 5, 6].map((day) => `2027-01-0${day}`);
 const linesOf = (date, items, stored = null) =>
   cardLines({ date, today: TODAY, items, stored, touchedIds: [] });
+const shown = (lines) => lines.map((line) => [line.label, lineHint(line)]);
 const save = (date, items, form = formOf(null)) =>
   savedCard({ date, status: 'draft', form, stored: null, items, now: '', newId: () => 'id' });
 
@@ -17,7 +18,6 @@ describe('after a dose change on Sunday and another on Tuesday', () => {
   const second = dose('75 mg', { archived: true, archivedOn: TUESDAY, replacesItemId: first.id });
   const third = dose('100 mg', { replacesItemId: second.id });
   const items = [first, second, third];
-  const shown = (lines) => lines.map((line) => [line.label, lineHint(line)]);
 
   test.each([
     [
@@ -48,6 +48,25 @@ describe('after a dose change on Sunday and another on Tuesday', () => {
     const card = save(MONDAY, items, form);
     expect(card.entries.map((entry) => entry.medStatus)).toEqual([null, 'taken']);
   });
+});
+
+test('a dose replaced twice in a day leaves no trace of the slip on a missed day', () => {
+  const dose = (label, fields) => makeItem({ kind: 'medication', label, ...fields });
+  const gone = { archived: true, archivedOn: TODAY };
+  const first = dose('50 mg', gone);
+  const slip = dose('10 mg', { ...gone, replacesItemId: first.id });
+  const items = [first, slip, dose('100 mg', { replacesItemId: slip.id })];
+  expect(shown(linesOf(MONDAY, items))).toEqual([
+    ['50 mg', null],
+    ['100 mg', 'from Jan 6'],
+  ]);
+  expect(shown(linesOf(TODAY, items))).toEqual([['100 mg', null]]);
+
+  const savedThisMorning = { ...makeCard(TODAY), entries: [makeEntry(TODAY, first)] };
+  expect(shown(linesOf(TODAY, items, savedThisMorning))).toEqual([
+    ['50 mg', 'archived'],
+    ['100 mg', null],
+  ]);
 });
 
 test('"Rest are 0" spares answers and items added since, and Undo spares a 0 given by hand', () => {
