@@ -1,5 +1,4 @@
 import { AMOUNT_MAX, COUNT_MAX } from '../../lib/limits';
-import { formatNumber } from '../../lib/text';
 import type { Answer, ItemKind } from '../../types/diary';
 import { amountAnswer, countAnswer } from './answerRules';
 
@@ -25,7 +24,8 @@ export const AMOUNT_RULE: NumberRule = {
   isWhole: false,
   answerFor: amountAnswer,
   fieldName: (label) => label,
-  expected: `a number from 0 to ${formatNumber(AMOUNT_MAX)}, with up to two decimals`,
+  // With no comma in it: a typed comma is a decimal mark.
+  expected: `a number from 0 to ${AMOUNT_MAX}, with up to two decimals`,
 };
 
 export const NUMBER_RULES: Record<ItemKind, NumberRule | null> = {

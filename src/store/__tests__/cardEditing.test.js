@@ -71,7 +71,7 @@ test.each([[['120']], [['6', '6.', '6.5']], [['0', '0,', '0,5']]])(
 test('an amount keeps 0 apart from unanswered, and a bad one is named', async () => {
   await typeAndSave(sleep, '7,25');
   await typeAndSave(sleep, '7,255');
-  expect(editing().failure.message).toMatch(/^Sleep \(hours\) needs a number from 0 to 9,999/);
+  expect(editing().failure.message).toMatch(/^Sleep \(hours\) needs a number from 0 to 9999,/);
   expect(stored(sleep).amount).toBe(7.25);
   await typeAndSave(sleep, '0');
   expect(stored(sleep).amount).toBe(0);
