@@ -3,6 +3,7 @@ const { expect } = require('@playwright/test');
 const personal = require('../fixtures/personal-card.json');
 const { test } = require('../support/browserTest');
 const { makeItem } = require('../support/diaries');
+const { faultsAtDoubleSize } = require('../support/largeText');
 
 const THURSDAY = '2027-01-07T17:00:00Z';
 
@@ -14,31 +15,6 @@ function measureScroller(inside) {
 }
 
 const measure = (app) => app.control('heading', 'Notes').evaluate(measureScroller);
-
-/** Doubles the text as a phone's largest setting does, and lists the words that then break or spill. */
-function brokenWordsAtDoubleSize() {
-  const texts = [...document.querySelectorAll('#root [dir=auto]')].filter(
-    (text) => !text.closest('[role=tablist], [aria-hidden=true]'),
-  );
-  for (const text of texts.filter(({ style }) => !style.fontSize)) {
-    const double = (size) => size.replace(/[\d.]+/, (px) => px * 2);
-    const { fontSize, lineHeight } = getComputedStyle(text);
-    Object.assign(text.style, { fontSize: double(fontSize), lineHeight: double(lineHeight) });
-  }
-  const nodes = texts.flatMap((text) => [...text.childNodes]).filter((node) => node.data);
-  return nodes.flatMap((node) =>
-    [...node.data.matchAll(/[^\s-]+/g)].flatMap(({ 0: word, index }) => {
-      const range = new Range();
-      range.setStart(node, index);
-      range.setEnd(node, index + word.length);
-      const { left, right } = range.getBoundingClientRect();
-      const box = node.parentElement.getBoundingClientRect();
-      const spills =
-        left < Math.max(0, box.left - 1) || right > Math.min(innerWidth, box.right + 1);
-      return range.getClientRects().length > 1 || spills ? word : [];
-    }),
-  );
-}
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -88,7 +64,7 @@ test('the personal card’s hard day is at most 1,850 px, with cells a thumb can
   await expect(app.control('heading', 'Emotions')).toBeInViewport();
 });
 
-test('at 320 px with 200% text no word breaks, and the bars leave over half the screen', async ({
+test('at 320 px with 200% text nothing overlaps or breaks, and the bars leave over half the screen', async ({
   app,
   page,
 }) => {
@@ -97,11 +73,15 @@ test('at 320 px with 200% text no word breaks, and the bars leave over half the 
     makeItem({ kind: 'amount', label: 'Sleep (hours)' }),
   ];
   async function check() {
-    expect(await page.evaluate(brokenWordsAtDoubleSize)).toEqual([]);
+    expect(await page.evaluate(faultsAtDoubleSize)).toEqual([]);
     expect((await measure(app)).room).toBeGreaterThan(568 / 2);
+    await page.evaluate(() => window.restoreTextSize());
   }
   await page.setViewportSize({ width: 320, height: 568 });
   await app.startWith({ ...personal, items: [...personal.items, ...added] }, { now: THURSDAY });
+  // At the usual text size, a rating still takes one row.
+  const topOf = async (name) => (await app.control('radiogroup', name).boundingBox()).y;
+  expect((await topOf('Fear')) - (await topOf('Sadness'))).toBe(48);
   await app.answer('Drinking', 'Yes');
   await app.tap('TIPP', 'checkbox');
   await check();

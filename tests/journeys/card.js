@@ -161,7 +161,7 @@ module.exports = (test) => {
     await app.tap('Drinking, one fewer');
     await app.expectValue('Drinking count', '');
     await app.type('Drinking count', '0');
-    await app.see('0 times is saved as No');
+    await app.see('0 is saved as No');
     await app.type('Drinking count', '0,5');
     await app.expectAnswer('Drinking', 'Yes');
     await app.tap('Complete');

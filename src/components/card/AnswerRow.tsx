@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isAnswered, UNANSWERED, withActed } from '../../domain/card/answerRules';
 import {
   AMOUNT_RULE,
@@ -26,18 +26,24 @@ interface Props {
   onType: (rule: NumberRule, text: string) => void;
 }
 
-function controlsFor({
-  line: { kind, label },
-  answer,
-  mistyped,
-  onAnswer,
-  onType,
-}: Props): ReactElement | null {
+/** Below this width six cells give up a little, so that a name still stands beside them. */
+const SMALL_PHONE_WIDTH = 360;
+
+function controlsFor(props: Props, isSmallPhone: boolean): ReactElement | null {
+  const {
+    line: { kind, label },
+    answer,
+    mistyped,
+    onAnswer,
+    onType,
+  } = props;
   const scale = { name: label, answer, color: kindColors[kind], onChoose: onAnswer };
   switch (kind) {
     case 'emotion':
     case 'urge':
-      return <Scale {...scale} cells={RATING_CELLS} style={styles.wide} />;
+      return (
+        <Scale {...scale} cells={RATING_CELLS} style={isSmallPhone ? styles.snug : styles.wide} />
+      );
     case 'target':
       return (
         <>
@@ -81,12 +87,13 @@ function controlsFor({
 /** One item of the editor: its name, Clear, and its scale. */
 export function AnswerRow(props: Props) {
   const { line, answer, mistyped, onAnswer } = props;
+  const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
   const brokenRule = mistyped === undefined ? null : NUMBER_RULES[line.kind];
   const isClearable = isAnswered(answer) || brokenRule !== null;
   return (
     <View style={styles.row}>
       <LineName line={line} onClear={isClearable ? () => onAnswer(UNANSWERED) : null} />
-      {controlsFor(props)}
+      {controlsFor(props, isSmallPhone)}
       {brokenRule && (
         <View style={styles.problem}>
           <Message text={numberProblem(brokenRule, line.label)} />
@@ -98,7 +105,8 @@ export function AnswerRow(props: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  wide: { flexGrow: 1, flexBasis: '69%', minWidth: 210 },
+  wide: { flexGrow: 1, flexBasis: '69%' },
+  snug: { flexGrow: 1, flexBasis: '66%' },
   narrow: { flexGrow: 1, flexBasis: '52%', minWidth: 184 },
   problem: { width: '100%', paddingVertical: space.sm },
 });

@@ -1,6 +1,8 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { COUNT_RULE } from '../../domain/card/typedNumbers';
+import { space } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { NumberField } from './NumberField';
 
@@ -16,9 +18,12 @@ interface Props {
 export function CountStepper({ label, count, mistyped, style, onType }: Props) {
   return (
     <View style={styles.line}>
-      <AppText variant="small" color="secondary" style={styles.prompt}>
-        {count === 0 ? '0 times is saved as No' : 'How many times?'}
-      </AppText>
+      <View style={styles.prompt}>
+        <Icon name="corner-down-right" color="faint" size={14} />
+        <AppText variant="small" color="secondary">
+          {count === 0 ? '0 is saved as No' : 'How many?'}
+        </AppText>
+      </View>
       <View style={[styles.stepper, style]}>
         <IconButton
           icon="minus"
@@ -54,9 +59,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    marginTop: 4,
+    // Nearer its own behavior than the next.
+    marginTop: 2,
+    marginBottom: space.sm,
   },
-  prompt: { flexGrow: 1000, paddingRight: 4 },
+  prompt: {
+    flexGrow: 1000,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   field: { flexGrow: 1, width: 0 },
 });
