@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { lineHint } from '../../domain/card/cardWording';
 import { TOUCH_SIZE, typeScale } from '../../lib/theme';
 import type { CardLine } from '../../types/card';
@@ -10,6 +10,9 @@ import { longestWordWidth } from './wordWidth';
 const CLEAR_WIDTH = 32;
 /** A longer name would take three lines beside its scale. */
 const LONGEST_BESIDE = 22;
+/** Even a short name asks this much, so that large text puts every name above its scale. */
+const LEAST_EMS = 4;
+const SIZES = { fontSize: typeScale.item.fontSize, leastEms: LEAST_EMS, extra: CLEAR_WIDTH };
 
 interface Props {
   line: CardLine;
@@ -23,14 +26,12 @@ export function LineName({ line, onClear }: Props) {
   const isLong = Math.max(line.label.length, hint?.length ?? 0) > LONGEST_BESIDE;
   const flexBasis = isLong
     ? '50%'
-    : longestWordWidth(
-        `${line.label} ${line.renamedTo ?? ''}`,
-        typeScale.item.fontSize,
-        CLEAR_WIDTH,
-      );
+    : longestWordWidth(`${line.label} ${line.renamedTo ?? ''}`, SIZES);
   return (
     <View style={[styles.name, { flexBasis }]}>
-      <AppText variant="item">{line.label}</AppText>
+      <AppText variant="item" style={styles.label}>
+        {line.label}
+      </AppText>
       {hint && (
         <AppText variant="caption" color="secondary">
           {hint}
@@ -55,6 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: CLEAR_WIDTH,
   },
+  label: { ...Platform.select<object>({ web: { minWidth: `${LEAST_EMS}em` } }) },
   clear: {
     position: 'absolute',
     top: 0,

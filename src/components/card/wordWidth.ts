@@ -8,8 +8,17 @@ function emsOf(character: string): number {
   return /[a-z\d]/.test(character) ? 0.62 : /[A-LN-VX-Z]/.test(character) ? 0.72 : 1;
 }
 
+interface Sizes {
+  fontSize: number;
+  leastEms: number;
+  extra: number;
+}
+
 /** The width that the longest word of `text` needs, plus `extra`. Phones have no min-content. */
-export function longestWordWidth(text: string, fontSize: number, extra: number): DimensionValue {
+export function longestWordWidth(
+  text: string,
+  { fontSize, leastEms, extra }: Sizes,
+): DimensionValue {
   const ems = text.split(/[\s-]/).map((word) => sumOf(Array.from(word, emsOf)));
-  return Math.max(...ems) * fontSize * PixelRatio.getFontScale() + extra;
+  return Math.max(leastEms, ...ems) * fontSize * PixelRatio.getFontScale() + extra;
 }
