@@ -47,6 +47,16 @@ test('a card can be filled in with the keyboard alone', async ({ app, page }) =>
   await app.expectAnswer('Anger', 2);
   await app.expectAnswer('Fear', 0);
 
+  // No key is lost to a selection that the focus makes late.
+  await app.answer('Self-harm', 'Yes');
+  await app.field('Self-harm count').evaluate((field) => {
+    field.focus();
+    document.execCommand('insertText', false, '1');
+  });
+  await page.waitForTimeout(50);
+  await press('2');
+  await app.expectValue('Self-harm count', '12');
+
   await app.control('button', 'Crisis help').focus();
   await press('Enter');
   await expect(page.getByRole('dialog')).toBeFocused();

@@ -26,7 +26,6 @@ export function NumberField({ rule, label, number, mistyped, placeholder, style,
       autoComplete="off"
       importantForAutofill="no"
       keyboardAppearance="dark"
-      selectTextOnFocus
       maxLength={SHORT_ENTRY_MAX}
       placeholder={placeholder}
       placeholderTextColor={colors.secondary}
