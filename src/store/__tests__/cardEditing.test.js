@@ -113,6 +113,37 @@ test('a failed delete names its card, and never stands beside "Saved"', async ()
   expect(app.notice.notice).toBeNull();
 });
 
+test('deleting a card takes its unsaved changes along, and leaves its chains', async () => {
+  const id = require('../chainStore').startChain({ date: TODAY, targetItemId: drinking.id });
+  await app.chain.load(id);
+  await app.chain.save(id, 'draft');
+  app.writeNote(TODAY, 'Unsaved');
+  await app.card.remove(TODAY);
+  await restart();
+  expect(editing()).toMatchObject({ stored: null, isDirty: false, form: { note: '' } });
+  expect(device.query('SELECT date FROM chains')).toEqual([{ date: TODAY }]);
+});
+
+test('unsaved answers outlast a Rename and a Replace, and take the names of their first save', async () => {
+  const date = dayAt(-1);
+  await app.card.load(date);
+  app.editCard(date, (form) => withTyped(form, drinking.id, COUNT_RULE, '2'));
+  app.editCard(date, (form) => withTyped(form, sleep.id, AMOUNT_RULE, '6'));
+  for (const [item, label, how] of [
+    [drinking, 'Alcohol', 'rename'],
+    [sleep, 'Sleep (minutes)', 'replace'],
+  ]) {
+    app.item.startRenaming(item);
+    app.item.editNaming({ label });
+    await app.item.submitNaming(how);
+  }
+  await app.card.save(date, 'complete');
+  expect(app.card.open[date].stored.entries).toMatchObject([
+    { labelSnapshot: 'Sleep (hours)', amount: 6 },
+    { labelSnapshot: 'Alcohol', count: 2 },
+  ]);
+});
+
 test('a huge note in unsaved work stays whole until its middle is given up', async () => {
   const note = `My words. ${'😀'.repeat(500_000)} And more.`;
   app.writeNote(TODAY, note);
