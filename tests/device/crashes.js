@@ -25,7 +25,7 @@ module.exports = (appTest) => {
       await app.tap('Erase all data');
       await app.see('Something went wrong');
       await app.tap('Reopen the diary');
-      await app.find('button', 'Erase all data');
+      await app.find('button', 'Complete');
 
       await app.act(() => global.ErrorUtils.getGlobalHandler()(new Error('Fatal'), true));
       await app.see('Something went wrong');
