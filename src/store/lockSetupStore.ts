@@ -8,6 +8,7 @@ import { attempt, attemptOrNotify } from './attempt';
 import { createDiaryStore } from './diaryLifetime';
 import { useLockStore } from './lockStore';
 import { announce } from './noticeStore';
+import { usePinStore } from './pinStore';
 import { changePreferences, usePreferencesStore } from './preferencesStore';
 
 interface LockSetupState {
@@ -38,6 +39,8 @@ export const useLockSetupStore = createDiaryStore<LockSetupState>((set) => ({
       if (isFirst) useLockStore.getState().unlock();
       // The secret goes first: a lock without one could never be opened.
       await writePinRecord(await newPinRecord(pin));
+      // A lock screen that came up meanwhile holds the old record, and would write it back.
+      await usePinStore.getState().readRecord();
       if (isFirst) await changePreferences({ lockMode: 'pin' });
       announce(isFirst ? 'Your PIN is set.' : 'Your PIN was changed.');
     }),

@@ -69,6 +69,18 @@ describe.each([
   });
 });
 
+test('a PIN changed while the diary locked is the one that opens it', async () => {
+  const app = await lockedStores();
+  await app.pin.unlockWithPin('2580');
+  const changing = leaveDuring(app, HOUR, () => app.lockSetup.setPin('1357'));
+  await app.pin.readRecord();
+  await changing;
+  await app.pin.unlockWithPin('2580');
+  expect(app.lock.isUnlocked).toBe(false);
+  await app.pin.unlockWithPin('1357');
+  expect(app.lock.isUnlocked).toBe(true);
+});
+
 test('with secure storage full, the right PIN says to free space, and works afterwards', async () => {
   const app = await lockedStores();
   device.broken.add('secret.write');
