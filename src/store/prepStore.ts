@@ -1,8 +1,7 @@
 import { REPORT_NAME_MAX, TOPIC_MAX } from '../lib/limits';
-import { Refusal } from '../lib/refusal';
-import { exceeds, formatNumber } from '../lib/text';
+import { exceeds, formatNumber, lengthProblem } from '../lib/text';
 import type { SessionPrep } from '../types/preferences';
-import { attempt, attemptOrNotify } from './attempt';
+import { attempt } from './attempt';
 import { createDiaryStore } from './diaryLifetime';
 import { announce } from './noticeStore';
 import { changePreferences } from './preferencesStore';
@@ -12,11 +11,12 @@ export type PrepText = keyof typeof PREP_TEXT_LIMITS;
 
 /** What the user gets ready for a session. It changes at once, and storage follows. */
 interface PrepState extends SessionPrep {
+  /** As on screen, where a text past its limit stays to be trimmed. Only what fits is stored. */
+  typed: Record<PrepText, string>;
   /** Set while the latest change is not on the device. */
   failure: string | null;
   choose: (changes: Partial<Omit<SessionPrep, PrepText>>) => void;
-  /** Gives the reason if the text was refused. */
-  write: (field: PrepText, text: string) => string | null;
+  write: (field: PrepText, text: string) => void;
   clearTopic: () => void;
   store: () => Promise<void>;
 }
@@ -24,6 +24,20 @@ interface PrepState extends SessionPrep {
 function prepOf(holder: SessionPrep): SessionPrep {
   const { reportName, toTalkAbout, reportPreset, sessionWeekday, includeNotes } = holder;
   return { reportName, toTalkAbout, reportPreset, sessionWeekday, includeNotes };
+}
+
+export function prepTextProblem(field: PrepText, text: string): string | null {
+  const limit = PREP_TEXT_LIMITS[field];
+  const problem = lengthProblem(
+    field === 'reportName' ? 'The name' : '“To talk about”',
+    text,
+    limit,
+  );
+  return problem && `${problem} Only the first ${formatNumber(limit)} are saved and printed.`;
+}
+
+function whatFits(text: string, limit: number): string {
+  return exceeds(text, limit) ? Array.from(text).slice(0, limit).join('') : text;
 }
 
 /** Each thing to talk about has a line of its own. */
@@ -35,33 +49,29 @@ export function joinTopics(earlier: string, later: string): string {
 export const usePrepStore = createDiaryStore<PrepState>((set, get, diary) => {
   let isWriteWaiting = false;
 
-  function change(changes: Partial<SessionPrep>) {
+  function change(changes: Partial<PrepState>) {
     set(changes);
     void get().store();
   }
 
+  const { reportName, toTalkAbout } = diary.preferences;
   return {
     ...prepOf(diary.preferences),
+    typed: { reportName, toTalkAbout },
     failure: null,
     choose: change,
 
-    // Refused whole, so that what is on screen is always what is stored and printed.
     write(field, text) {
-      const limit = PREP_TEXT_LIMITS[field];
-      if (exceeds(text, limit))
-        return `That does not fit. The limit is ${formatNumber(limit)} characters.`;
-      change({ [field]: text });
-      return null;
+      const typed = { ...get().typed, [field]: text };
+      change({ typed, [field]: whatFits(text, PREP_TEXT_LIMITS[field]) });
     },
 
     clearTopic() {
-      const cleared = get().toTalkAbout;
-      change({ toTalkAbout: '' });
-      const putBack = async () => {
-        const refusal = get().write('toTalkAbout', joinTopics(cleared, get().toTalkAbout));
-        if (refusal) throw new Refusal(refusal);
-      };
-      announce('“To talk about” was cleared.', () => void attemptOrNotify('save', putBack));
+      const { typed, write } = get();
+      write('toTalkAbout', '');
+      announce('“To talk about” was cleared.', () =>
+        write('toTalkAbout', joinTopics(typed.toTalkAbout, get().typed.toTalkAbout)),
+      );
     },
 
     /** Writes the prep as it is when its turn comes, so fast typing queues one write. */

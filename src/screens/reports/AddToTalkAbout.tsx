@@ -8,7 +8,7 @@ import { layout } from '../../components/ui/layout';
 import { Paragraphs } from '../../components/ui/Paragraphs';
 import { TOPIC_MAX } from '../../lib/limits';
 import { announce } from '../../store/noticeStore';
-import { joinTopics, usePrepStore } from '../../store/prepStore';
+import { joinTopics, prepTextProblem, usePrepStore } from '../../store/prepStore';
 import { PrepFailure } from './PrepFailure';
 
 /**
@@ -17,12 +17,10 @@ import { PrepFailure } from './PrepFailure';
  */
 function AdditionField({ earlier }: { earlier: string }) {
   const [addition, setAddition] = useState('');
-  const [problem, setProblem] = useState<string | null>(null);
 
   function add(text: string) {
-    const refusal = usePrepStore.getState().write('toTalkAbout', joinTopics(earlier, text));
-    setProblem(refusal);
-    if (!refusal) setAddition(text);
+    setAddition(text);
+    usePrepStore.getState().write('toTalkAbout', joinTopics(earlier, text));
   }
 
   return (
@@ -33,19 +31,20 @@ function AdditionField({ earlier }: { earlier: string }) {
       autoFocus
       value={addition}
       limit={TOPIC_MAX}
-      problem={problem}
+      problem={prepTextProblem('toTalkAbout', joinTopics(earlier, addition))}
       onChangeText={add}
     />
   );
 }
 
 function AdditionDialog({ onClose }: { onClose: () => void }) {
-  const [earlier] = useState(() => usePrepStore.getState().toTalkAbout);
+  const [earlier] = useState(() => usePrepStore.getState().typed.toTalkAbout);
 
   function close() {
     onClose();
-    const { toTalkAbout, failure } = usePrepStore.getState();
-    if (toTalkAbout !== earlier && !failure) announce('Added to your next report.');
+    const { toTalkAbout, typed, failure } = usePrepStore.getState();
+    const isAllStored = toTalkAbout === typed.toTalkAbout && !failure;
+    if (toTalkAbout !== earlier && isAllStored) announce('Added to your next report.');
   }
 
   return (

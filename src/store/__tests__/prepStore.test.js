@@ -95,13 +95,18 @@ test.each([
   ['reportName', 60, '60'],
   ['toTalkAbout', 4000, '4,000'],
 ])(
-  '%s takes %i characters, and keeps them when one more is refused',
+  '%s stores %i characters, and a paste past that stays on screen to be trimmed',
   async (field, limit, said) => {
+    const { prepTextProblem } = require('../prepStore');
     const longest = '🙂'.repeat(limit);
-    expect(app.prep.write(field, longest)).toBeNull();
-    expect(app.prep.write(field, `${longest}a`)).toContain(`${said} characters`);
+    expect(prepTextProblem(field, longest)).toBeNull();
+    app.prep.write(field, `${longest}ab`);
+    expect(app.prep.typed[field]).toBe(`${longest}ab`);
+    expect(prepTextProblem(field, app.prep.typed[field])).toContain(
+      `2 characters over the limit of ${said}. Only the first ${said} are saved`,
+    );
     await restart();
-    expect(app.prep[field]).toBe(longest);
+    expect([app.prep[field], app.prep.typed[field]]).toEqual([longest, longest]);
   },
 );
 
@@ -112,4 +117,13 @@ test('Undo puts a cleared topic back above what was typed since', async () => {
   app.notice.notice.undo();
   await restart();
   expect(app.prep.toTalkAbout).toBe('Saturday\nThe class');
+});
+
+test('Undo puts back a topic that no longer fits, too', () => {
+  const longest = 'a'.repeat(4000);
+  app.prep.write('toTalkAbout', longest);
+  app.prep.clearTopic();
+  app.prep.write('toTalkAbout', 'The class');
+  app.notice.notice.undo();
+  expect(app.prep.typed.toTalkAbout).toBe(`${longest}\nThe class`);
 });
