@@ -4,8 +4,8 @@ const { getDocumentProxy } = require('unpdf');
 const PAPERS = {
   letter: { format: 'Letter' },
   a4: { format: 'A4' },
-  webKitLetter: { width: '675px', height: '900px' },
-  webKitA4: { width: '654px', height: '962px' },
+  /** As narrow as WebKit's A4, and as short as its Letter. */
+  webKit: { width: '654px', height: '900px' },
 };
 
 /** Turns off the rules that WebKit skips. */

@@ -1,6 +1,6 @@
 import { counted } from '../../lib/text';
 import type { Figure } from '../../types/report';
-import { difference, roundedTo, signOf, type Fraction } from './fractions';
+import { difference, roundedTo, signed, signOf, type Fraction } from './fractions';
 
 export const NO_FIGURE = '—';
 const NO_CHANGE: Figure = { lead: NO_FIGURE, rest: '', spoken: 'nothing to compare' };
@@ -65,7 +65,7 @@ export function changeInPoints(now: Measure, before: Measure): Figure {
   const points = roundedTo(exact, 100);
   const size = Math.abs(points);
   return {
-    lead: signOf(points) + size,
+    lead: signed(points),
     rest: ['', 'pt'][size] ?? 'pts',
     spoken: spokenChange(points, counted(size, 'percentage point')),
   };

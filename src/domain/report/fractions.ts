@@ -18,3 +18,7 @@ export function signOf(number: number): string {
   if (number === 0) return '';
   return number > 0 ? '+' : '−';
 }
+
+export function signed(count: number): string {
+  return signOf(count) + Math.abs(count);
+}

@@ -5,7 +5,7 @@ import type { EarlierDays, Headline, HeadlineLine } from '../../types/report';
 import { isAnswered } from '../card/answerRules';
 import { HIGH_RATING, timesSign } from './dayCells';
 import { titleOf, type Tracked } from './itemNames';
-import { dayName, dayNames, entriesIn, WEEK } from './periods';
+import { dayName, dayNames, entriesIn, WEEK, weekdayRange } from './periods';
 
 type Finding = Pick<HeadlineLine, 'text' | 'emphasis'>;
 
@@ -78,6 +78,5 @@ export function headlineOf(items: Tracked[], range: DayRange): Headline {
 export function earlierDays(items: Tracked[], range: DayRange): EarlierDays | null {
   const lines = linesIn(range, items, 'found');
   if (lines.behaviors.length + lines.urges.length === 0) return null;
-  const dates = [...new Set([range.start, range.end])].map(weekdayAndDay).join(' – ');
-  return { ...range, ...lines, dates };
+  return { ...range, ...lines, dates: weekdayRange(range) };
 }

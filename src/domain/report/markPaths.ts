@@ -3,7 +3,7 @@ import type { DayCell } from '../../types/report';
 export type Marked = Pick<DayCell, 'mark' | 'level' | 'emphasis'>;
 
 /** SVG path data by how it is painted. Any may be empty. */
-export interface MarkPaths {
+interface MarkPaths {
   /** Filled: what is ordinary. */
   soft: string;
   /** Filled: what stands out. */

@@ -3,7 +3,7 @@ import { daysIn, shiftDay } from '../../lib/days';
 import { counted } from '../../lib/text';
 import type { Day, DayRange, Entry } from '../../types/diary';
 import type { Coverage, ReportDay, ReportRequest, ReportSource } from '../../types/report';
-import { signOf } from './fractions';
+import { signed } from './fractions';
 
 export const WEEK = 7;
 
@@ -14,6 +14,11 @@ export function dayName(day: Day, periodLength: number): string {
 
 export function dayNames(days: Day[], periodLength: number): string {
   return periodLength <= WEEK ? days.map(weekdayAndDay).join(', ') : dayList(days);
+}
+
+/** "Thu 31 – Sun 3" */
+export function weekdayRange({ start, end }: DayRange): string {
+  return [...new Set([start, end])].map(weekdayAndDay).join(' – ');
 }
 
 /** The days of the last week that a report ending today would otherwise leave out. */
@@ -73,7 +78,6 @@ export function coverageOf({ start, end }: DayRange, days: ReportDay[]): Coverag
 }
 
 export function coverageChange(now: Coverage, before: Coverage): string {
-  const signed = (count: number) => signOf(count) + Math.abs(count);
   const change = (days: 'missingDays' | 'draftDays') =>
     signed(now[days].length - before[days].length);
   return `logged ${signed(now.logged - before.logged)}, missing ${change('missingDays')}, drafts ${change('draftDays')}`;

@@ -83,3 +83,22 @@ test.each([3, 20])('markup stays text wherever it is typed, in %i days', (days) 
   expect(html).not.toContain('<x');
   expect(html).toMatch(/Card changes:<\/b> &lt;x a=&quot;&#39;&amp;[^]*Different response/);
 });
+
+test('a name cannot break out of the footer', () => {
+  const html = htmlOf(reportOf(sample, daysEnding(7)), { name: `a';}</style>\\\n🙂` });
+  expect(html).toMatch(/@bottom-left { content: 'a\\27 [\\0-9a-z ]+'; }/);
+  expect(count(html, '</style>')).toBe(1);
+});
+
+test('the legend never calls the mark for 0 or No "not answered"', () => {
+  const legendOf = (days) => htmlOf(reportOf(sample, daysEnding(days)));
+  expect(legendOf(7)).toContain('. A dash means not answered.');
+  expect(legendOf(14)).toMatch(/0 or No.*In the day-by-day tables, a dash means not answered/);
+});
+
+test('below the earlier days, the headline says which days it is about', () => {
+  const diary = diaryOf([{ kind: 'target' }, [{ acted: true }, null, null, { acted: false }]]);
+  expect(htmlOf(reportOf(diary, daysEnding(3)))).toMatch(
+    /Earlier in the last week.*Sun 3.*This period, Mon 4 – Wed 6.*No on the 1 answered day/,
+  );
+});

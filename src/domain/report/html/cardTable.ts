@@ -1,6 +1,6 @@
 import { counted } from '../../../lib/text';
 import type { DocumentOptions, Figure, Report, ReportRow } from '../../../types/report';
-import { signOf } from '../fractions';
+import { signed } from '../fractions';
 import { dayCellHtml, dayHeaders, notesRow } from './dayColumns';
 import { MARKS, markCells, markHeader, STATUS_MARKS } from './markColumn';
 import { html, typed, type Content, type Markup } from './markup';
@@ -59,7 +59,7 @@ function asMarks({ days, current, previous }: Report): Days {
   return {
     widths: [MARKS.width],
     header: markHeader(days),
-    firstRows: html`<tbody><tr class="cards"><th scope="row">Days logged</th>${marks(statuses, 1)}${figureCells([...logged, { lead: signOf(change) + Math.abs(change), rest: '' }])}</tr></tbody>`,
+    firstRows: html`<tbody><tr class="cards"><th scope="row">Days logged</th>${marks(statuses, 1)}${figureCells([...logged, { lead: signed(change), rest: '' }])}</tr></tbody>`,
     cells: (row) => marks(row.cells, row.axis.max),
     lastRows: false,
   };

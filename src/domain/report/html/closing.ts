@@ -3,6 +3,7 @@ import { USEFULNESS_MAX } from '../../../lib/limits';
 import type { ItemKind } from '../../../types/diary';
 import type { Report } from '../../../types/report';
 import { USED_SIGN } from '../dayCells';
+import { remarksOn } from '../remarks';
 import { MARK_LEGEND } from './markColumn';
 import { html, type Markup } from './markup';
 import { joined, LINE, NOTHING, SHEET, textHeight, type Block } from './pageFit';
@@ -14,20 +15,24 @@ function paragraph(words: string, markup: Markup): Block {
   return { markup, height: GAP + textHeight(words, SHEET.width) };
 }
 
-function remark(title: string, parts: { text: string }[], separator: string, end: string): Block {
-  if (parts.length === 0) return NOTHING;
-  const text = parts.map((part) => part.text).join(separator) + end;
+function remark({ title, text }: { title: string; text: string }): Block {
   return paragraph(`${title}: ${text}`, html`<p class="remark"><b>${title}:</b> ${text}</p>`);
 }
 
 /** Explains only what this report holds. */
-function legend({ sections, previous, current }: Report, includeNotes: boolean): Block {
+function legend(
+  { sections, previous, current, weeks }: Report,
+  includeNotes: boolean,
+  ending: Markup | false,
+): Block {
   const has = (...kinds: ItemKind[]) => sections.some((section) => kinds.includes(section.kind));
   const text = [
     `Before (${shortRange(previous)}): ${previous.text}.`,
     current.draftDays.length > 0 && 'Drafts count.',
     has('urge', 'emotion') && 'Ratings are the day’s highest.',
-    sections.length > 0 && 'A dash means not answered.',
+    // Among the marks above it, a dash is an answered 0 or No.
+    sections.length > 0 &&
+      `${weeks.length > 0 ? 'In the day-by-day tables, a' : 'A'} dash means not answered.`,
     has('target', 'medication', 'skill') && 'pts: change in the percentage of days.',
     has('skill') &&
       `${USED_SIGN}\u00a05/${USEFULNESS_MAX}: the writer’s own rating of usefulness, not the paper card’s code.`,
@@ -36,18 +41,17 @@ function legend({ sections, previous, current }: Report, includeNotes: boolean):
   ]
     .filter(Boolean)
     .join(' ');
-  return paragraph(text, html`<p class="legend whole">${text}</p>`);
+  return paragraph(text, html`<p class="legend whole">${text}${ending}</p>`);
 }
 
-export function closingOf(report: Report, includeNotes: boolean): Block {
+export function closingOf(report: Report, includeNotes: boolean, ending: Markup | false): Block {
   const hasMarks = report.weeks.length > 0 && report.current.logged > 0;
   return joined(
     report.current.logged === 0
       ? paragraph(NO_CARDS, html`<p class="remark">${NO_CARDS}</p>`)
       : NOTHING,
-    remark('Only in the period before', report.previousOnly, '; ', '.'),
-    remark('Card changes', report.cardChanges, ' ', ''),
+    ...remarksOn(report).map(remark),
     hasMarks ? { markup: MARK_LEGEND, height: GAP + 2 * LINE } : NOTHING,
-    legend(report, includeNotes),
+    legend(report, includeNotes, ending),
   );
 }

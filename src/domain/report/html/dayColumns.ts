@@ -3,7 +3,7 @@ import { sumOf } from '../../../lib/lists';
 import type { DayStatus } from '../../../types/diary';
 import type { DayCell, ReportDay } from '../../../types/report';
 import { html, labelled, paragraphsIn, passage, type Markup } from './markup';
-import { LINE, NOTHING, type Block } from './pageFit';
+import { LINE } from './pageFit';
 
 const NOTE_LINE_LENGTH = 90;
 
@@ -45,11 +45,15 @@ export function notesRow(days: ReportDay[], after: Markup | false): Markup | fal
 }
 
 /** Notes may run on over pages, so their height need only be roughly known. */
-export function notesOf(days: ReportDay[]): Block {
-  const noted = days.filter(hasNote);
-  if (noted.length === 0) return NOTHING;
-  const notes = noted.map(({ date, note }) => labelled(weekdayAndDay(date), passage(note)));
-  const paragraphs = noted.flatMap(({ note }) => paragraphsIn(note));
+export function notesHeight(days: ReportDay[]): number {
+  const paragraphs = days.flatMap(({ note }) => paragraphsIn(note));
   const lines = sumOf(paragraphs.map((text) => Math.ceil(text.length / NOTE_LINE_LENGTH)));
-  return { markup: html`<div class="daily">${notes}</div>`, height: (lines + 1) * LINE };
+  return lines > 0 ? (lines + 1) * LINE : 0;
+}
+
+export function notesHtml(days: ReportDay[], ending: Markup | false): Markup | false {
+  const notes = days
+    .filter(hasNote)
+    .map(({ date, note }) => labelled(weekdayAndDay(date), passage(note, ending)));
+  return notes.length > 0 && html`<div class="daily">${notes}</div>`;
 }

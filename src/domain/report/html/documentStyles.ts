@@ -1,4 +1,4 @@
-import { html } from './markup';
+import { cssString, html } from './markup';
 import { LINE, PAGE } from './pageFit';
 
 // Printers drop backgrounds, so everything shows by weight, outline and rules.
@@ -6,10 +6,14 @@ import { LINE, PAGE } from './pageFit';
 // It also never breaks a flex box across pages, hence the floats beside long text.
 // A chain's heading reaches 40 px into what follows, so that it never ends a page.
 // On a phone each row folds in two: the name and figures, then the days, which alone have a header.
-export const DOCUMENT_STYLES = html`<style>
+export const documentStyles = (footer: string) => html`<style>
 @supports not (-webkit-hyphens: none) {
   @page { margin: ${PAGE.margin}pt;
-    @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 9pt Roboto, Arial, sans-serif; color: #555; } }
+    font: 9pt Roboto, Arial, sans-serif; color: #555;
+    @bottom-left { content: ${cssString(footer)}; }
+    @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); white-space: nowrap; } }
+  @page :first { @bottom-left { content: none; } }
+  .signature { display: none; }
   @media print { table { --taller-page: 1px; } }
 }
 * { box-sizing: border-box; margin: 0; }
@@ -17,7 +21,7 @@ html { -webkit-text-size-adjust: 100%; text-size-adjust: 100%; }
 body { color: #000; background: #fff; overflow-wrap: anywhere;
   font: 9pt/${LINE}px -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }
 small { font-size: inherit; font-weight: normal; }
-.quiet, td small, thead small, .legend { color: #555; }
+.quiet, td small, thead small, .legend, .signature { color: #555; }
 .whole, tr { break-inside: avoid; page-break-inside: avoid; }
 .unit { display: inline-block; }
 
@@ -36,6 +40,8 @@ h3 { font-size: inherit; }
 .daily { --label: 52px; }
 .topic { --label: 92px; }
 .chain { --label: 122px; }
+.signature { margin-left: 8px; }
+.chain > p { text-align: right; }
 .passage { white-space: pre-wrap; }
 ol { padding-left: 26px; }
 .daily, .remark, .legend, .crowded, table ~ .topic { margin-top: 4px; }
@@ -44,7 +50,7 @@ ol { padding-left: 26px; }
 .headline { display: flex; column-gap: 16px; margin-top: 5px; }
 .headline section { flex: 1; min-width: 0; }
 .headline h2 { font-size: inherit; line-height: inherit; padding: 0; }
-.earlier h3 { font-weight: normal; color: #555; }
+.earlier h3, .earlier ~ .headline h3 { font-weight: normal; color: #555; }
 dt { padding-left: 8px; text-indent: -8px; }
 dl { display: grid; grid-template-columns: fit-content(50%) 1fr; column-gap: 8px; }
 
@@ -76,6 +82,7 @@ th.marks small { flex: 1; text-align: center; }
 @media screen {
   body { max-width: 750px; margin: 0 auto; padding: 16px; line-height: 18px; }
   .flagged { line-height: 16px; border-radius: 9px; }
+  .signature { display: none; }
   .later { content-visibility: auto; contain-intrinsic-size: auto 900px; }
 }
 @media screen and (max-width: 660px) {

@@ -1,13 +1,13 @@
 import type { DocumentOptions, Report } from '../../../types/report';
 import { cardTableHeight, cardTableHtml } from './cardTable';
 import { closingOf } from './closing';
-import { notesOf } from './dayColumns';
-import { html, labelled, passage } from './markup';
+import { notesHeight, notesHtml } from './dayColumns';
+import { html, labelled, passage, type Markup } from './markup';
 import { openingOf } from './opening';
 import { joined, LINE, NOTHING, passageHeight, SHEET, type Block } from './pageFit';
 import type { Piece } from './pageFlow';
 import { TABLE_START } from './tableParts';
-import { headingOf } from './titles';
+import { headingOf, signature } from './titles';
 
 const TOPIC_WIDTH = SHEET.width - 92;
 /** A topic this short always leads the page. */
@@ -23,12 +23,21 @@ function topicOf(text: string): Block {
   };
 }
 
+function endingOf(
+  report: Report,
+  { includeNotes }: DocumentOptions,
+  signed: Markup | false,
+): Block {
+  const days = includeNotes && report.weeks.length === 0 ? report.days : [];
+  const notes = { markup: notesHtml(days, signed), height: notesHeight(days) };
+  return joined(notes, closingOf(report, includeNotes, signed));
+}
+
 /** What happened and the days keep their place, however much the writer has to say. */
 export function firstPiece(report: Report, options: DocumentOptions): Piece {
   const heading = headingOf(options.name, report.current);
   const topic = topicOf(options.topic);
-  const notes = options.includeNotes && report.weeks.length === 0 ? notesOf(report.days) : NOTHING;
-  const ending = joined(notes, closingOf(report, options.includeNotes));
+  const ending = endingOf(report, options, false);
   const tableHeight = cardTableHeight(report);
 
   const free = SHEET.height - heading.height;
@@ -38,12 +47,18 @@ export function firstPiece(report: Report, options: DocumentOptions): Piece {
   const topicLeads = topic.height <= Math.max(SHORT_TOPIC, free - opening.height - tableHeight);
 
   const above = joined(heading, topicLeads ? topic : topicOf('In full after the table.'), opening);
-  const below = joined(opening.rest, topicLeads ? NOTHING : topic, ending);
+  const below = joined(opening.rest, topicLeads ? NOTHING : topic);
   const room = SHEET.height - above.height;
+  const secondHeader = tableHeight > room ? TABLE_START : 0;
+  const height = above.height + tableHeight + secondHeader + below.height + ending.height;
+  const last =
+    height > SHEET.height
+      ? endingOf(report, options, signature(options.name, report.current))
+      : ending;
   return {
     start: above.height,
-    height: above.height + tableHeight + below.height,
+    height,
     draw: (spare) =>
-      html`${above.markup}${cardTableHtml(report, options, { room, spare })}${below.markup}`,
+      html`${above.markup}${cardTableHtml(report, options, { room, spare })}${below.markup}${last.markup}`,
   };
 }

@@ -33,6 +33,12 @@ export function html(parts: TemplateStringsArray, ...contents: Content[]): Marku
   return { source };
 }
 
+/** Every sign is escaped, so that no text can end the string or the style sheet. */
+export function cssString(text: string): Markup {
+  const escaped = text.replace(/[^a-z0-9]/gu, (sign) => `\\${sign.codePointAt(0)!.toString(16)} `);
+  return html`'${escaped}'`;
+}
+
 /** Keeps right-to-left text from reordering the dates and figures beside it. */
 export function typed(text: string): Markup {
   return html`<bdi>${text}</bdi>`;
@@ -43,8 +49,11 @@ export function paragraphsIn(text: string): string[] {
 }
 
 /** Text in full, each paragraph in its own direction. Blank lines are not worth the paper. */
-export function passage(text: string): Markup {
-  const paragraphs = paragraphsIn(text).map((paragraph) => html`<p dir="auto">${paragraph}</p>`);
+export function passage(text: string, ending: Markup | false = false): Markup {
+  const paragraphs = paragraphsIn(text).map(
+    (paragraph, index, { length }) =>
+      html`<p dir="auto">${paragraph}${index === length - 1 && ending}</p>`,
+  );
   return html`<div class="passage">${paragraphs}</div>`;
 }
 

@@ -1,5 +1,6 @@
 import { sumOf } from '../../../lib/lists';
 import type { EarlierDays, Headline, HeadlineLine, Report } from '../../../types/report';
+import { weekdayRange } from '../periods';
 import { html, typed, type Markup } from './markup';
 import { joined, LINE, NOTHING, SHEET, textHeight, textWidth, type Block } from './pageFit';
 
@@ -66,10 +67,11 @@ function inColumns(headline: Headline, style: string, heading = NOTHING): Block 
   };
 }
 
+const titled = (title: string): Block => ({ markup: html`<h2>${title}</h2>`, height: LINE });
+
 function earlierInColumns(earlier: EarlierDays | null): Block {
   if (!earlier) return NOTHING;
-  const markup = html`<h2>${EARLIER}, ${earlier.dates}</h2>`;
-  const box = inColumns(earlier, 'headline earlier', { markup, height: LINE });
+  const box = inColumns(earlier, 'headline earlier', titled(`${EARLIER}, ${earlier.dates}`));
   return { ...box, height: box.height + GAP };
 }
 
@@ -116,11 +118,13 @@ function earlierRunIn(earlier: EarlierDays | null, kept: Filter): Block {
  * more than `most`. Lines that cannot fit are the least pressing, and are handed back as `rest`.
  */
 export function openingOf(
-  { earlier, headline }: Report,
+  { earlier, headline, current }: Report,
   wanted: number,
   most: number,
 ): Block & { rest: Block } {
-  const columns = inColumns(headline, 'headline');
+  // Untitled below the earlier days, "No on all 3 answered days" would seem to deny them.
+  const title = earlier ? `This period, ${weekdayRange(current)}` : '';
+  const columns = inColumns(headline, 'headline', earlier ? titled(title) : NOTHING);
   const roomy = joined(earlierInColumns(earlier), columns);
   if (roomy.height <= Math.min(wanted, most)) return { ...roomy, rest: NOTHING };
   const tight = joined(
@@ -132,7 +136,7 @@ export function openingOf(
   const part = (kept: Filter, heading: string) =>
     joined(earlierRunIn(earlier, kept), runIn(headline, kept, heading, 'crowded'));
   const choices = KEPT_WHEN_CROWDED.map((kept) => ({
-    ...part(kept, earlier ? 'This period' : ''),
+    ...part(kept, title),
     rest: part((line) => !kept(line), 'Also in this period'),
   }));
   return choices.find((choice) => choice.height <= most) ?? choices.at(-1)!;

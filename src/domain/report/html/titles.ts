@@ -1,6 +1,7 @@
 import { rangeWithYear } from '../../../lib/dayLabels';
 import type { DayRange } from '../../../types/diary';
 import type { Coverage } from '../../../types/report';
+import { isolated } from '../itemNames';
 import { html, typed, type Markup } from './markup';
 import { SHEET, textWidth, type Block } from './pageFit';
 
@@ -28,6 +29,15 @@ export function tableTitle(subject: string, name: string, range: DayRange): Bloc
     markup: html`<h2>${subject} ${whoAndWhen(name, range)}</h2>`,
     height: TITLE.padding + TITLE.line * linesFor(width),
   };
+}
+
+/** For a page that holds only notes or chains. Chromium has it in the footer, which WebKit lacks. */
+export function signature(name: string, range: DayRange): Markup {
+  return html`<span class="signature"> ${whoAndWhen(name, range)}</span>`;
+}
+
+export function footerOf(name: string, range: DayRange): string {
+  return [isolated(name), rangeWithYear(range)].filter(Boolean).join(' · ');
 }
 
 export function headingOf(name: string, period: Coverage): Block {

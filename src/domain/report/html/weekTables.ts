@@ -1,15 +1,17 @@
 import type { DocumentOptions, Report, Week } from '../../../types/report';
 import { WEEK } from '../periods';
-import { dayCellHtml, dayHeaders, notesOf, notesRow } from './dayColumns';
+import { dayCellHtml, dayHeaders, notesHeight, notesHtml, notesRow } from './dayColumns';
 import { html, typed, type Markup } from './markup';
-import { NOTHING, shareOf, SHEET, textWidth } from './pageFit';
+import { shareOf, SHEET, textWidth } from './pageFit';
 import type { Piece } from './pageFlow';
 import { NAME_PADDING, rowStyle, tableHeight, tableParts } from './tableParts';
-import { tableTitle } from './titles';
+import { signature, tableTitle } from './titles';
 
 const NAME_WIDTH = { min: 160, max: 300 };
 /** Notes can end anywhere on a page, and what follows in half pages never leaves half of one empty. */
 const HALF_PAGE = SHEET.height / 2;
+/** A taller table, moved whole, could leave a page with only the few lines that ran on to it. */
+const TALL = 0.7 * SHEET.height;
 
 function sectionHtml({ title, rows }: Week['sections'][number], dayCount: number): Markup {
   const body = rows.map(
@@ -18,9 +20,14 @@ function sectionHtml({ title, rows }: Week['sections'][number], dayCount: number
   return html`<tbody><tr class="band"><th scope="rowgroup" colspan="${dayCount + 1}">${title}</th></tr>${body}</tbody>`;
 }
 
-function weekPiece(week: Week, nameWidth: number, { name, includeNotes }: DocumentOptions): Piece {
+function weekPiece(
+  week: Week,
+  nameWidth: number,
+  { name, includeNotes }: DocumentOptions,
+  tallest: number,
+): Piece {
   const { days, sections } = week;
-  const notes = includeNotes ? notesOf(days) : NOTHING;
+  const noted = includeNotes ? days : [];
   const title = tableTitle('Day by day', name, week);
   const height = title.height + tableHeight(sections, nameWidth);
 
@@ -32,7 +39,9 @@ function weekPiece(week: Week, nameWidth: number, { name, includeNotes }: Docume
       sections: part,
     }));
   }
-  const parts = height <= SHEET.height ? [{ title, sections }] : inHalfPages();
+  const parts = height <= tallest ? [{ title, sections }] : inHalfPages();
+  const total = height + notesHeight(noted);
+  const mayRunOn = parts.length > 1 || total > SHEET.height;
 
   function draw(spare: number): Markup {
     // A short last week keeps the others' column width.
@@ -44,16 +53,26 @@ function weekPiece(week: Week, nameWidth: number, { name, includeNotes }: Docume
       const lastRow = includeNotes && index === parts.length - 1 && notesRow(days, false);
       return html`<div class="whole">${part.title.markup}${top}${bodies}${lastRow}</table></div>`;
     });
-    return html`<section class="later">${tables}${notes.markup}</section>`;
+    return html`<section class="later">${tables}${notesHtml(noted, mayRunOn && signature(name, week))}</section>`;
   }
-  return { start: parts.length > 1 ? HALF_PAGE : height, height: height + notes.height, draw };
+  return { start: parts.length > 1 ? HALF_PAGE : height, height: total, draw };
 }
 
-export function weekPieces({ weeks, sections }: Report, options: DocumentOptions): Piece[] {
+export function weekPieces(
+  { weeks, sections }: Report,
+  options: DocumentOptions,
+  first: Piece,
+): Piece[] {
   if (weeks.length === 0) return [];
   const widths = sections.flatMap(({ rows }) =>
     rows.map((row) => textWidth(row.title) + NAME_PADDING),
   );
   const nameWidth = Math.min(NAME_WIDTH.max, Math.max(NAME_WIDTH.min, ...widths));
-  return weeks.map((week) => weekPiece(week, nameWidth, options));
+  const overrun = (piece: Piece) => Math.max(0, piece.height - SHEET.height);
+  let runOn = overrun(first);
+  return weeks.map((week) => {
+    const piece = weekPiece(week, nameWidth, options, Math.max(TALL, SHEET.height - runOn));
+    runOn += overrun(piece);
+    return piece;
+  });
 }
