@@ -115,7 +115,8 @@ export const useReportStore = createDiaryStore<ReportState>((set, get) => {
       const thisRead = ++latestRead;
       const access = currentAccess();
       const period = periodInForce(usePrepStore.getState(), get().custom, access);
-      if (periodProblem(period, access.today)) return set({ reading: null, isReading: false });
+      if (periodProblem(period, access.today))
+        return set({ reading: null, isReading: false, readFailure: null });
 
       set({ isReading: true, readFailure: null });
       const stopTiming = startTiming('report');

@@ -42,6 +42,11 @@ module.exports = (test) => {
     await app.tap('Undo');
     await app.expectValue('To talk about', 'Saturday night\nThe class');
     expect(await app.printedText()).toMatch(/J\.R\..*Saturday night The class/);
+
+    const pasted = 'a'.repeat(4010);
+    await app.type('To talk about', pasted);
+    await app.expectValue('To talk about', pasted);
+    await app.see(/10 characters over the limit of 4,000/);
   });
 
   test('chains stay on across tabs, and one with unsaved changes is named', async (app) => {
@@ -51,7 +56,8 @@ module.exports = (test) => {
     await app.tap(/^Drank after/);
     await app.type('Prompting event', '');
     await app.tab('Reports');
-    await app.see(/^1 unsaved chain.* · Notes in, chains in$/);
+    await app.see(/^1 unsaved chain/);
+    await app.see('Notes in, chains in');
 
     await app.tap('Review');
     await app.tap(/^Chains with unsaved changes: .*Drank after/);
@@ -66,7 +72,8 @@ module.exports = (test) => {
     await app.choosePeriod('7 days');
     await app.expectFigure('Anger', 'average 2.0 over 2 answered days');
     await app.see('3 logged, 4 missing (3 before the first card)');
-    await app.see('1 missing day · Notes in, chains out');
+    await app.see('1 missing day');
+    await app.see('Notes in, chains out');
     await app.openRow('Anger');
     await app.find('img', 'Anger by day. Jan 3: 4. Jan 5: 0. No answer on the other days.');
 
@@ -77,7 +84,7 @@ module.exports = (test) => {
       await app.tap('Back');
     });
     await app.expectFigure('Anger', 'average 3.0 over 3 answered days');
-    await app.see('Nothing to review · Notes in, chains out');
+    await app.see('Nothing to review');
   });
 
   test('a key draws no row again, and opening a row draws only that one', async (app, expect) => {

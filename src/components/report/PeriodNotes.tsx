@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { remarksOn } from '../../domain/report/remarks';
 import { rangeWithYear } from '../../lib/dayLabels';
 import type { Report } from '../../types/report';
 import { AppText } from '../ui/AppText';
-import { layout } from '../ui/layout';
 
 interface Props {
   report: Report;
@@ -10,23 +10,21 @@ interface Props {
 
 /** The small print under the rows. */
 export function PeriodNotes({ report }: Props) {
-  const { previous, coverageChange, previousOnly, cardChanges } = report;
-  const textsOf = (notes: { text: string }[]) => notes.map((note) => note.text);
-  const notes = [
-    [`Previous period, ${rangeWithYear(previous)}`, `${previous.text}. Change: ${coverageChange}.`],
-    ['Only in the previous period', textsOf(previousOnly).join('; ')],
-    ['Card changes', textsOf(cardChanges).join(' ')],
+  const { previous, coverageChange } = report;
+  const remarks = [
+    {
+      title: `Previous period, ${rangeWithYear(previous)}`,
+      text: `${previous.text}. Change: ${coverageChange}.`,
+    },
+    ...remarksOn(report),
   ];
   return (
-    <View style={layout.tight}>
-      {notes.map(
-        ([title, text]) =>
-          text !== '' && (
-            <AppText key={title} variant="caption" color="faint">
-              <AppText variant="caption">{title}:</AppText> {text}
-            </AppText>
-          ),
-      )}
+    <View>
+      {remarks.map(({ title, text }) => (
+        <AppText key={title} variant="caption" color="faint">
+          <AppText variant="caption">{title}:</AppText> {text}
+        </AppText>
+      ))}
     </View>
   );
 }

@@ -71,10 +71,10 @@ export function WhatHappened({ report: { earlier, headline, current } }: Props) 
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 6 },
+  panel: { gap: space.xs },
   rule: { height: 1, marginVertical: space.xs, backgroundColor: colors.outline },
   groupTitle: { fontWeight: '600' },
-  line: { lineHeight: 19 },
+  line: { lineHeight: 18 },
   answer: { flexGrow: 1, textAlign: 'right' },
   flagged: { fontWeight: '700' },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { layout } from '../../components/ui/layout';
 import { hasUnsavedWork, wordIncluded, wordLooseEnds } from '../../domain/report/looseEnds';
 import { space } from '../../lib/theme';
 import { usePrepStore } from '../../store/prepStore';
@@ -10,7 +11,7 @@ import { PrepFailure } from './PrepFailure';
 import { usePeriod } from './usePeriod';
 
 /** The bar stays on screen, so its words may only grow this much. */
-const TEXT_SCALE_MAX = 1.4;
+const LINE = { variant: 'small', numberOfLines: 3, maxFontSizeMultiplier: 1.4 } as const;
 
 export function PreviewBar() {
   const navigation = useNavigation();
@@ -22,19 +23,16 @@ export function PreviewBar() {
   return (
     <>
       <PrepFailure />
-      <AppText
-        variant="small"
-        color="secondary"
-        numberOfLines={4}
-        maxFontSizeMultiplier={TEXT_SCALE_MAX}
-      >
+      <View style={layout.spread}>
         {looseEnds && (
-          <AppText variant="small" color={hasUnsavedWork(looseEnds) ? 'amber' : 'text'}>
-            {wordLooseEnds(looseEnds) ?? 'Nothing to review'} ·{' '}
+          <AppText {...LINE} color={hasUnsavedWork(looseEnds) ? 'amber' : 'text'}>
+            {wordLooseEnds(looseEnds) ?? 'Nothing to review'}
           </AppText>
         )}
-        {wordIncluded({ includeNotes, includeChains })}
-      </AppText>
+        <AppText {...LINE} color="secondary">
+          {wordIncluded({ includeNotes, includeChains })}
+        </AppText>
+      </View>
       <View style={styles.buttons}>
         <Button
           title="Review"

@@ -71,5 +71,5 @@ export function ReportsScreen() {
 
 const styles = StyleSheet.create({
   parts: { gap: space.md },
-  figures: { gap: 10, marginTop: -space.xs },
+  figures: { gap: space.sm, marginTop: -space.xs, marginBottom: -space.sm },
 });

@@ -114,3 +114,13 @@ test('a failed read takes the old report away, and Retry brings the new one', as
   expect((await shown()).report.current.logged).toBe(3);
   expect(app.report.readFailure).toBeNull();
 });
+
+test('a failed read is not left standing under dates that cannot be read', async () => {
+  app = await launchStores(everyDay(3), { pro: true });
+  app.report.choosePreset('custom');
+  await shown();
+  device.failSql(/FROM entries/);
+  await app.report.refresh();
+  app.report.editCustom({ start: '2027-01' });
+  expect(app.report.readFailure).toBeNull();
+});
