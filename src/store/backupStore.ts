@@ -19,7 +19,7 @@ import { dismissNotice, useNoticeStore, type Notice } from './noticeStore';
 import { systemSheetGuard } from './systemSheetGuard';
 
 /** The step lives here, not in a screen, so that a flow resumes after the lock. */
-export type BackupStep =
+type BackupStep =
   | { name: 'idle' }
   | { name: 'exportChoice' }
   | { name: 'newPassphrase' }
