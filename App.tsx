@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -50,7 +51,8 @@ function CurrentScreen() {
 export function App() {
   const hasCrashed = useStartupStore((state) => state.hasCrashed);
   const noteCrash = useStartupStore((state) => state.noteCrash);
-  const hasLaunched = useStartupStore((state) => state.phase !== 'opening');
+  // Deferred, so that the first screen is painted before more code is fetched.
+  const hasLaunched = useDeferredValue(useStartupStore((state) => state.phase !== 'opening'));
   useAppLifecycle();
   useLazyChunks(hasLaunched);
 

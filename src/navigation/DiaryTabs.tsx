@@ -5,7 +5,7 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../components/ui/Icon';
 import { TabSymbol } from '../components/ui/TabSymbol';
@@ -45,7 +45,7 @@ interface Props {
   onTab: (tab: TabName) => void;
 }
 
-export function DiaryTabs({ firstTab, onTab }: Props) {
+export const DiaryTabs = memo(function DiaryTabs({ firstTab, onTab }: Props) {
   const [{ place }] = useState(usePlaceStore.getState);
   const container = useNavigationContainerRef();
   const { bottom } = useSafeAreaInsets();
@@ -96,4 +96,4 @@ export function DiaryTabs({ firstTab, onTab }: Props) {
       </Tabs.Navigator>
     </NavigationContainer>
   );
-}
+});

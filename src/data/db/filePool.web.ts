@@ -23,7 +23,6 @@ for (const name of FILE_CALLS) {
   };
 }
 
-// Begun as the worker starts, while SQLite itself is still loading.
 const claim = claimFiles();
 
 export const AccessHandlePoolVFS = {
