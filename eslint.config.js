@@ -41,7 +41,7 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'build', 'android', 'ios', 'test-results'] },
   expo,
   {
-    files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
+    files: ['index*.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**'],
     rules: {
       'import/no-restricted-paths': ['error', { zones, basePath: __dirname }],

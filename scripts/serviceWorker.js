@@ -7,7 +7,7 @@ const { generateSW } = require('workbox-build');
  * loses a file that it has yet to load.
  */
 async function writeServiceWorker(folder) {
-  const { count, warnings } = await generateSW({
+  const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
     // The default would leave out the font and SQLite, which lie under assets/node_modules.
@@ -22,11 +22,6 @@ async function writeServiceWorker(folder) {
   });
   // Each warning is a file left out.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
-  return count;
 }
 
 module.exports = { writeServiceWorker };
-
-if (require.main === module) {
-  writeServiceWorker('dist').then((count) => console.log(`sw.js caches ${count} files`));
-}
