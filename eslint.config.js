@@ -21,7 +21,7 @@ const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({
     target: folder(layer),
     from: LAYERS.slice(0, index + 1).map(folder),
-    message: 'Imports only go down the layers. See docs/03-architecture.md.',
+    message: 'Imports only go down the layers. See docs/10-architecture.md.',
   })),
   {
     target: ['./App.tsx', ...['navigation', 'screens', 'components', 'hooks'].map(folder)],

@@ -1,47 +1,56 @@
-// Redraws the README's pictures from dist/. The report's page needs pdftoppm, from Poppler.
+// Redraws docs/pictures from dist/. The report's pages need pdftoppm, from Poppler.
 const { chromium } = require('@playwright/test');
-const sample = require('../tests/fixtures/four-weeks.json');
+const personalCard = require('../tests/fixtures/personal-card.json');
 const { BrowserApp, PHONE } = require('../tests/support/browserApp');
 const { pdfOf } = require('../tests/support/pdf');
+const { THURSDAY_EVENING } = require('../tests/support/tour');
 const { launchOptions } = require('./chromium');
 const { run } = require('./run');
 const { serve } = require('./serve');
 
 const FOLDER = 'docs/pictures';
-// The sample's stress-test notes would only distract here.
-const DIARY = {
-  ...sample,
-  dayCards: sample.dayCards.map((card) =>
-    card.note.includes('<b>') ? { ...card, note: '' } : card,
-  ),
-};
+const HARD_DAY = '2027-01-02';
 
 async function main() {
   const site = await serve('dist');
   const browser = await chromium.launch(launchOptions());
   const context = await browser.newContext({ ...PHONE, deviceScaleFactor: 1.5 });
   const app = new BrowserApp(await context.newPage(), site.url);
+
   async function picture(name) {
     await app.page.waitForTimeout(500);
     await app.page.screenshot({ path: `${FOLDER}/${name}.png` });
   }
+  async function firstPage(name) {
+    const pdf = await pdfOf(context, await app.printedHtml(() => app.tap('Print')));
+    run('pdftoppm', ['-gray', '-png', '-r', '110', '-singlefile', '-', `${FOLDER}/${name}`], {
+      input: pdf,
+      stdio: ['pipe', 'inherit', 'inherit'],
+    });
+  }
 
-  await app.startWith(DIARY, { pro: true });
-  await app.tab('Today');
+  await app.startWith(personalCard, { pro: true, now: THURSDAY_EVENING });
+  for (const [label, value] of Object.entries({ Sadness: 2, Fear: 0, Shame: 4 }))
+    await app.answer(label, value);
   await picture('today');
-  await app.tab('History');
-  await picture('history');
-  await app.tab('Reports');
-  await app.tap('7 days', 'radio');
+  await app.tap('Discard');
+  await app.tap('Discard changes');
+  await app.openDay(HARD_DAY);
+  await picture('complete');
+
+  await app.nameReport('S. K.');
+  await app.choosePeriod('7 days');
+  await app.type('To talk about', 'Saturday night, and the new dose.');
+  await app.field('To talk about').blur();
   await picture('reports');
   await app.tap('Preview');
   await picture('preview');
+  await firstPage('report-week');
+  await app.tap('Back');
+  await app.choosePeriod('30 days');
+  await app.tap('Preview');
+  await firstPage('report-30-days');
 
-  const pdf = await pdfOf(context, await app.printedHtml(() => app.tap('Print')));
-  run('pdftoppm', ['-gray', '-png', '-r', '90', '-', `${FOLDER}/report`], {
-    input: pdf,
-    stdio: ['pipe', 'inherit', 'inherit'],
-  });
   await browser.close();
   site.close();
 }
