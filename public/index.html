@@ -18,6 +18,7 @@
       body { overflow: hidden; background: #0d0d1a; }
       #root { display: flex; }
       textarea { field-sizing: content; scroll-margin-bottom: 64px; }
+      input:focus, textarea:focus { outline: 2px solid #00B894; outline-offset: -2px; }
       [role='dialog']:focus { outline: none; }
       @media (prefers-reduced-motion: reduce) { * { animation: none !important; } }
     </style>

@@ -39,9 +39,12 @@ async function main() {
   await picture('complete');
 
   await app.nameReport('S. K.');
-  await app.choosePeriod('7 days');
+  await app.choosePeriod('Since last session');
+  await app.tap('Thursday', 'radio');
   await app.type('To talk about', 'Saturday night, and the new dose.');
   await app.field('To talk about').blur();
+  await app.page.mouse.move(195, 400);
+  await app.page.mouse.wheel(0, -2000);
   await picture('reports');
   await app.tap('Preview');
   await picture('preview');

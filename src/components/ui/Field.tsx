@@ -1,22 +1,18 @@
-import { useState, type ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { characterCount, farPast, formatNumber, storableText } from '../../lib/text';
-import { colors, radius } from '../../lib/theme';
+import { colors, radius, space } from '../../lib/theme';
 import { AppText } from './AppText';
 import { layout } from './layout';
 import { Message } from './Message';
 
+/** Any smaller, and Safari zooms the page when the field is tapped. */
+const FONT_SIZE = 16;
 const COUNTER_FROM = 0.9;
 /** The platform cuts a paste this much later, so a cut one is always refused, never kept in part. */
 const CUT_MARGIN = 100;
-// Paper animates its floating label after every key, even when there is no such label.
-const NO_ANIMATION = { animation: { scale: 0 } };
 
-interface Props extends Omit<
-  ComponentProps<typeof TextInput>,
-  'label' | 'error' | 'theme' | 'maxLength'
-> {
+interface Props extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   value: string;
   /** Gets only text that can be stored. */
@@ -59,9 +55,6 @@ export function Field({
         </AppText>
       )}
       <TextInput
-        mode="outlined"
-        dense
-        theme={NO_ANIMATION}
         aria-label={label}
         autoComplete="off"
         importantForAutofill="no"
@@ -69,10 +62,13 @@ export function Field({
         // A field that grows, and never scrolls itself, lets the page keep the cursor in view.
         scrollEnabled={!input.multiline}
         placeholderTextColor={colors.secondary}
-        error={Boolean(problem)}
-        outlineStyle={styles.outline}
-        contentStyle={input.multiline ? styles.manyLines : styles.oneLine}
-        style={[styles.input, style]}
+        selectionColor={colors.accent}
+        style={[
+          styles.input,
+          input.multiline && styles.manyLines,
+          Boolean(problem) && styles.refused,
+          style,
+        ]}
         maxLength={longest + CUT_MARGIN}
         onChangeText={enter}
         {...input}
@@ -88,9 +84,18 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  input: { backgroundColor: colors.input },
-  outline: { borderRadius: radius.input },
-  oneLine: { minHeight: 48, minWidth: 0 },
-  manyLines: { minHeight: 88, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
+  input: {
+    minHeight: 48,
+    minWidth: 0,
+    paddingHorizontal: space.lg,
+    fontSize: FONT_SIZE,
+    color: colors.text,
+    backgroundColor: colors.input,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.input,
+  },
+  manyLines: { minHeight: 88, paddingTop: 11, paddingBottom: 11, textAlignVertical: 'top' },
+  refused: { borderColor: colors.coral },
   counter: { textAlign: 'right' },
 });
