@@ -4,6 +4,22 @@ const { run } = require('./run');
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+// The first two draw an address bar for every test, at a quarter of its time. This list replaces
+// Playwright's own, so the rest repeat those of its entries that matter here.
+const UNUSED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   if (process.env.CHROMIUM && existsSync(process.env.CHROMIUM)) return process.env.CHROMIUM;
   const names = process.env.CHROMIUM ? [process.env.CHROMIUM] : NAMES;
@@ -40,7 +56,10 @@ function ensureChromium() {
 
 /** With no executablePath, Playwright uses the browser that it installed itself. */
 function launchOptions() {
-  return { executablePath: findChromium(), args: ['--disable-quic'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-quic', `--disable-features=${UNUSED_FEATURES}`],
+  };
 }
 
 module.exports = { ensureChromium, launchOptions };

@@ -6,7 +6,8 @@ const { installIfMissing, ROOT } = require('./run');
 /** The lanes run side by side, and each runs its scripts in order. */
 const LANES = [
   ['build:web', 'test:browser'],
-  ['test:quick', 'typecheck', 'lint', 'format:check'],
+  // Half the cores, since the other lane has the rest.
+  ['test:quick -- --maxWorkers=50%', 'typecheck', 'lint', 'format:check'],
 ];
 
 /** Prints the script's output in one piece, once it has ended. */

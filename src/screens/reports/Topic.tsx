@@ -23,7 +23,7 @@ export function Topic() {
         showsLabel={false}
         placeholder="What do you want to bring up?"
         multiline
-        contentStyle={styles.text}
+        style={styles.text}
       />
     </View>
   );
