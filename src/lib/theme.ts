@@ -48,6 +48,8 @@ export const typeScale = {
 } as const;
 
 export const TOUCH_SIZE = 44;
+/** Below it, rows and bars give up their spare room. */
+export const SMALL_PHONE_WIDTH = 360;
 export const PAGE_MAX_WIDTH = 640;
 export const PRESSED_OPACITY = 0.6;
 export const FADE_MS = 250;

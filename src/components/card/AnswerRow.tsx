@@ -8,7 +8,7 @@ import {
   numberProblem,
   type NumberRule,
 } from '../../domain/card/typedNumbers';
-import { kindColors, space } from '../../lib/theme';
+import { kindColors, SMALL_PHONE_WIDTH, space } from '../../lib/theme';
 import type { CardLine } from '../../types/card';
 import type { Answer } from '../../types/diary';
 import { Message } from '../ui/Message';
@@ -25,9 +25,6 @@ interface Props {
   onAnswer: (answer: Answer) => void;
   onType: (rule: NumberRule, text: string) => void;
 }
-
-/** Below this width six cells give up a little, so that a name still stands beside them. */
-const SMALL_PHONE_WIDTH = 360;
 
 function controlsFor(props: Props, isSmallPhone: boolean): ReactElement | null {
   const {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FREE_LIMIT_WORDS } from '../../domain/access/accessRules';
 import { cardTitle } from '../../domain/card/cardWording';
-import { space, TOUCH_SIZE } from '../../lib/theme';
+import { space, TOUCH_SIZE, typeScale } from '../../lib/theme';
 import type { Day } from '../../types/diary';
 import { DayPickerDialog } from '../calendar/DayPickerDialog';
 import { CrisisButton } from '../crisis/CrisisButton';
@@ -10,6 +10,10 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Tap } from '../ui/Tap';
+import { longestWordWidth } from './wordWidth';
+
+/** With the button's icon and gaps. */
+const CRISIS_SIZES = { fontSize: typeScale.row.fontSize, leastEms: 0, extra: 28 };
 
 interface Props {
   date: Day;
@@ -46,7 +50,7 @@ export function CardHeader({ date, today, earliest, onChangeDate, onBack, onCris
           <Icon name="chevron-down" color="accent" size={18} />
         </Tap>
       </View>
-      <View style={styles.crisis}>
+      <View style={[styles.crisis, { minWidth: longestWordWidth('Crisis', CRISIS_SIZES) }]}>
         <CrisisButton onPress={onCrisisHelp} />
       </View>
       {isPicking && (

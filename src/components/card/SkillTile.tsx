@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isAnswered, skillAnswer, UNANSWERED } from '../../domain/card/answerRules';
 import { wordAnswer } from '../../domain/card/answerWording';
 import { lineHint } from '../../domain/card/cardWording';
 import { describeSkill } from '../../domain/card/skillDescriptions';
-import { colors, radius, space, TOUCH_SIZE } from '../../lib/theme';
+import { colors, radius, SMALL_PHONE_WIDTH, space, TOUCH_SIZE } from '../../lib/theme';
 import type { CardLine } from '../../types/card';
 import type { Answer } from '../../types/diary';
 import { AppText } from '../ui/AppText';
@@ -31,6 +31,7 @@ export function SkillTile({
   onToggleRating,
 }: Props) {
   const isChecked = isAnswered(answer);
+  const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
   const details = [lineHint(line), isDescribed && describeSkill(line)].filter(Boolean).join(' · ');
   return (
     <View style={styles.tile}>
@@ -44,7 +45,7 @@ export function SkillTile({
         style={styles.check}
         {...choiceKeyProps(true)}
       >
-        <View style={styles.words}>
+        <View style={[styles.words, isSmallPhone && styles.tightWords]}>
           <AppText variant="item" color={isChecked ? 'onAccent' : 'text'}>
             {line.label}
           </AppText>
@@ -92,6 +93,8 @@ const styles = StyleSheet.create({
   },
   check: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   words: { flexGrow: 1, flexShrink: 1, paddingLeft: space.md, paddingRight: 6, paddingVertical: 6 },
+  // Room for "Nonjudgmentally" at twice the size.
+  tightWords: { paddingLeft: 6, paddingRight: 2 },
   end: { minWidth: TOUCH_SIZE, alignItems: 'center' },
-  rating: { paddingHorizontal: space.xs, borderLeftWidth: 1, borderColor: colors.card },
+  rating: { paddingHorizontal: 2, borderLeftWidth: 1, borderColor: colors.card },
 });

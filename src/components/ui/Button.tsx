@@ -21,7 +21,6 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Paper's own button cuts its title to one line, which large text cannot afford. */
 export function Button({
   title,
   look = 'plain',

@@ -1,7 +1,7 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from '../../lib/theme';
+import { colors, SMALL_PHONE_WIDTH, space } from '../../lib/theme';
 import { FormScroll } from './FormScroll';
 import { layout } from './layout';
 import { AboveKeyboard } from './softKeyboard';
@@ -25,6 +25,7 @@ interface Props {
 export function Page(props: Props) {
   const { top, bottom, scrolls = true, standsAlone = false, contentKey, children } = props;
   const insets = useSafeAreaInsets();
+  const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
   const notice = useContext(PageNotice);
   const [barHeight, setBarHeight] = useState(0);
   return (
@@ -56,7 +57,9 @@ export function Page(props: Props) {
         {notice}
         {bottom && (
           <View style={styles.bottom}>
-            <View style={[layout.column, layout.tight]}>{bottom}</View>
+            <View style={[layout.column, layout.tight, isSmallPhone && styles.narrowGutter]}>
+              {bottom}
+            </View>
           </View>
         )}
       </AboveKeyboard>
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   top: { borderBottomWidth: 1, borderColor: colors.border },
   content: { paddingVertical: space.gutter, gap: space.xl },
+  narrowGutter: { paddingHorizontal: space.sm },
   bottom: {
     backgroundColor: colors.page,
     borderTopWidth: 1,
