@@ -51,6 +51,6 @@ module.exports = {
     },
     phone('ios', []),
     // What is the same on both phones runs once.
-    phone('android', ['journeys', 'leaks', 'buildSettings', 'layers']),
+    phone('android', ['journeys', 'buildSettings', 'layers']),
   ],
 };

@@ -1,6 +1,6 @@
-const { AxeBuilder } = require('@axe-core/playwright');
 const { expect } = require('@playwright/test');
 const personal = require('../fixtures/personal-card.json');
+const { axeFinds } = require('../support/accessChecks');
 const { test } = require('../support/browserTest');
 const { makeItem } = require('../support/diaries');
 const { faultsAtDoubleSize } = require('../support/largeText');
@@ -36,12 +36,10 @@ test('the personal card’s hard day is at most 1,850 px, with cells a thumb can
   app,
   page,
 }) => {
-  const axeFinds = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations.map(({ id }) => id);
   await app.startWith(personal, { now: THURSDAY });
   await app.openDay('2027-01-02');
   await app.expectStored('Drinking', 'Yes, 7 times');
-  expect(await axeFinds()).toEqual([]);
+  expect(await axeFinds(page)).toEqual([]);
   await app.edit();
   expect((await measure(app)).length).toBeLessThanOrEqual(1850);
 
@@ -55,7 +53,7 @@ test('the personal card’s hard day is at most 1,850 px, with cells a thumb can
         .map((cell) => cell.ariaLabel),
     );
   expect(small).toEqual([]);
-  expect(await axeFinds()).toEqual([]);
+  expect(await axeFinds(page)).toEqual([]);
 
   // Another day's card starts at its top, not among the skills.
   await app.tabAgain('Today');

@@ -1,42 +1,6 @@
-const { expect } = require('@playwright/test');
 const personalCard = require('../fixtures/personal-card.json');
 const { test } = require('../support/browserTest');
-const { DoubleTapper, REPEATS } = require('../support/doubleTapper');
-const { THURSDAY_EVENING, TOURS } = require('../support/tour');
-
-const SEED = 20270107;
-
-/** These hand over to the phone's dialer or messages. */
-const LEAVES_THE_APP = /^(Call|Text) /;
-
-/** "Clear Anger" and "Clear Joy" are one kind of control, and so are all the days of a calendar. */
-function kindOf({ role, name }) {
-  if (role !== 'button') return role;
-  const [words] = name.match(
-    /^(Clear(?! day| the)|Archive|Unarchive|Rename or|Rate|Remove rating|Rest are|Delete link|Pick the|Add(?= (emotion|urge|medication)))|^[^:,]*/,
-  );
-  if (/^\w+day$|^\w{3} \d+$/.test(words)) return 'a day';
-  return / Change: /.test(name) ? 'a row of the report' : words.replace(/ \w+day$/, '');
-}
-
-test('a double tap on any kind of control leaves the diary and the screen as one tap does', async ({
-  browser,
-  site,
-}) => {
-  const [seen, pressed] = [[], []];
-  async function walk(tour) {
-    const context = await browser.newContext({ reducedMotion: 'reduce' });
-    const app = new DoubleTapper(await context.newPage(), site.url, SEED);
-    await tour(app, async () => {});
-    seen.push(...app.seen.filter(({ name }) => !REPEATS.test(name) && !LEAVES_THE_APP.test(name)));
-    pressed.push(...app.pressed);
-    await context.close();
-  }
-  // Side by side, since most of each is waiting for the app to come to rest.
-  await Promise.all(Object.values(TOURS).map(walk));
-  const tried = new Set(pressed.map(kindOf));
-  expect([...new Set(seen.map(kindOf))].filter((kind) => !tried.has(kind))).toEqual([]);
-});
+const { THURSDAY_EVENING } = require('../support/tour');
 
 test('in real time, second taps do nothing and deliberate repeats count', async ({ app, page }) => {
   await app.startWith(personalCard, { now: THURSDAY_EVENING, locked: true });

@@ -1,6 +1,6 @@
-const { AxeBuilder } = require('@axe-core/playwright');
 const { expect } = require('@playwright/test');
 const personal = require('../fixtures/personal-card.json');
+const { axeFinds } = require('../support/accessChecks');
 const { test } = require('../support/browserTest');
 const { angerDiary } = require('../support/diaries');
 
@@ -44,7 +44,7 @@ test('a week fits 2,200 px, and next time sharing it takes three taps', async ({
   await app.see('Oct 10 – Jan 7');
   expect((await measureTab(app)).elements).toBeLessThan(week.elements * 1.25);
   await app.openRow('Suicide');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await axeFinds(page)).toEqual([]);
 });
 
 test('a chart of 3, 4, 3 has an axis of 0 to 5, and a gap is not a 0', async ({ app, page }) => {

@@ -2,7 +2,7 @@ const { expect } = require('@playwright/test');
 const { BrowserApp } = require('./browserApp');
 const { seededRandom } = require('./diaries');
 
-/** Meant to be tapped quickly. doubleTap.spec.js tries these on their own. */
+/** Meant to be tapped quickly. Other tests try these on their own. */
 const REPEATS = /^(\d|Delete digit|(Previous|Next) month|Move .* (up|down)|.*, one (more|fewer))$/;
 
 /** Runs in the page. Playwright's own clock would also fake the times of touches. */

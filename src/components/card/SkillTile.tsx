@@ -91,7 +91,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: colors.accent,
   },
-  check: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  check: {
+    minWidth: TOUCH_SIZE,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   words: { flexGrow: 1, flexShrink: 1, paddingLeft: space.md, paddingRight: 6, paddingVertical: 6 },
   // Room for "Nonjudgmentally" at twice the size.
   tightWords: { paddingLeft: 6, paddingRight: 2 },
