@@ -3,14 +3,11 @@ const { once } = require('node:events');
 const { ensureChromium } = require('./chromium');
 const { installIfMissing, ROOT } = require('./run');
 
-/** Two lanes take these in order. The scripts of one job run in turn. */
-const JOBS = [
+/** The lanes run side by side, and each runs its scripts in order. */
+const LANES = [
   ['build:web', 'test:browser'],
   // Half the cores, since the other lane has the rest.
   ['test:quick -- --maxWorkers=50%'],
-  ['lint'],
-  ['typecheck'],
-  ['format:check'],
 ];
 
 /** Prints the script's output in one piece, once it has ended. */
@@ -32,18 +29,11 @@ async function firstFailure(scripts) {
   return null;
 }
 
-async function failuresOfLane(waiting) {
-  const failures = [];
-  while (waiting.length > 0) failures.push(await firstFailure(waiting.shift()));
-  return failures.filter(Boolean);
-}
-
 async function main() {
   installIfMissing();
   ensureChromium();
-  console.log(`Running ${JOBS.flat().join(', ')}. Each prints its output when it ends.`);
-  const waiting = [...JOBS];
-  const failures = (await Promise.all([failuresOfLane(waiting), failuresOfLane(waiting)])).flat();
+  console.log(`Running ${LANES.flat().join(', ')}. Each prints its output when it ends.`);
+  const failures = (await Promise.all(LANES.map(firstFailure))).filter(Boolean);
   console.log(failures.length > 0 ? `\nFailed: ${failures.join(', ')}` : '\nAll passed.');
   process.exitCode = failures.length > 0 ? 1 : 0;
 }

@@ -6,6 +6,13 @@ const RealDateTimeFormat = Intl.DateTimeFormat;
 const WAIT = { timeout: 5000, interval: 100 };
 const ENTITIES = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
 
+// React takes a stack trace for each of its first 10,000 elements a second: a sixth of a test's time.
+Object.defineProperty(
+  require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set() {} },
+);
+
 function textOfHtml(html) {
   return html
     .replace(/<head>[^]*<\/head>|<\/?(b|bdi|span)\b[^>]*>/g, '')

@@ -14,7 +14,7 @@ const NEEDS_BABEL = /^(?!.*node_modules)|node_modules.(@?react-native|expo[\w-]*
 module.exports = {
   createTransformer({ platform }) {
     const babel = babelJest.createTransformer({
-      caller: { name: 'metro', bundler: 'jest', platform },
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
     });
     return {
       process: (source, path, options) =>
