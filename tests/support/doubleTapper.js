@@ -20,7 +20,7 @@ function shiftDate(by) {
 function installWatch() {
   // Counted in frames and timers, not milliseconds, so that a busy machine changes nothing.
   const QUIET_FRAMES = 2;
-  // A list adds its next rows after 50 ms.
+  // A list adds its next rows after 50 ms, and once the page is idle.
   const SHORT_MS = 50;
   const effects = [];
   let [quietFrames, unanswered, touches] = [0, 0, 0];
@@ -51,7 +51,7 @@ function installWatch() {
     }
   };
 
-  const { setTimeout, clearTimeout } = window;
+  const { setTimeout, clearTimeout, requestIdleCallback } = window;
   const shortTimers = new Set();
   window.setTimeout = (work, delay = 0, ...rest) => {
     const fire = () => {
@@ -66,6 +66,16 @@ function installWatch() {
   window.clearTimeout = (id) => {
     shortTimers.delete(id);
     clearTimeout(id);
+  };
+  window.requestIdleCallback = (work) => {
+    unanswered++;
+    return requestIdleCallback(
+      (deadline) => {
+        stir(unanswered--);
+        work(deadline);
+      },
+      { timeout: 250 },
+    );
   };
 
   const isWorking = () => document.querySelector('[role=progressbar]')?.checkVisibility();
