@@ -37,9 +37,9 @@ export function cardTitle(date: Day, today: Day): string {
 
 /** Says how far a card is from today, so that it is not taken for today's. */
 export function wordOtherDay(date: Day, today: Day): string {
-  const daysAgo = rangeLength({ start: date, end: today }) - 1;
-  if (daysAgo < 0) return 'A card dated after today';
-  return daysAgo === 1 ? 'Yesterday’s card' : `Card from ${daysAgo} days ago`;
+  const daysBack = rangeLength({ start: date, end: today }) - 1;
+  if (daysBack < 0) return 'A card dated after today';
+  return daysBack === 1 ? 'Yesterday’s card' : `Card from ${daysBack} days ago`;
 }
 
 /** The small line under an item's name in the editor. */

@@ -37,10 +37,10 @@ export function periodInForce(
 }
 
 function sinceLastSession(weekday: number, today: Day, todayHasCard: boolean): DayRange {
-  const daysAgo = (weekdayOf(today) - weekday + 7) % 7 || 7;
+  const daysBack = (weekdayOf(today) - weekday + 7) % 7 || 7;
   // On the way to a session, today is not yet a missing day.
-  const endsYesterday = daysAgo === 7 && !todayHasCard;
-  return { start: shiftDay(today, -daysAgo), end: endsYesterday ? shiftDay(today, -1) : today };
+  const endsYesterday = daysBack === 7 && !todayHasCard;
+  return { start: shiftDay(today, -daysBack), end: endsYesterday ? shiftDay(today, -1) : today };
 }
 
 export function rangeOf(period: Period, today: Day, todayHasCard: boolean): DayRange {
