@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { LinkControls } from '../../components/chains/LinkControls';
 import { AppText } from '../../components/ui/AppText';
@@ -27,15 +28,18 @@ interface LinkProps {
 /** It follows its own text alone, so a key draws one field however long the chain is. */
 const LinkField = memo(function LinkField({ chainId, id, index }: LinkProps) {
   const text = useChainStore((state) => state.open[chainId]?.form.links[index]?.text ?? '');
+  // A form of its own, or a browser's autofill reads every link again after each key.
   return (
-    <Field
-      label={`Link ${index + 1}`}
-      multiline
-      value={text}
-      limit={CHAIN_LINK_MAX}
-      problem={linkProblem(text, index)}
-      onChangeText={(typed) => writeLink(chainId, id, typed)}
-    />
+    <View role="form">
+      <Field
+        label={`Link ${index + 1}`}
+        multiline
+        value={text}
+        limit={CHAIN_LINK_MAX}
+        problem={linkProblem(text, index)}
+        onChangeText={(typed) => writeLink(chainId, id, typed)}
+      />
+    </View>
   );
 });
 
