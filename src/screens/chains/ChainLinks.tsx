@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { LinkControls } from '../../components/chains/LinkControls';
 import { AppText } from '../../components/ui/AppText';
@@ -30,7 +30,7 @@ const LinkField = memo(function LinkField({ chainId, id, index }: LinkProps) {
   const text = useChainStore((state) => state.open[chainId]?.form.links[index]?.text ?? '');
   // A form of its own, or a browser's autofill reads every link again after each key.
   return (
-    <View role="form">
+    <View {...(Platform.OS === 'web' && { role: 'form', 'aria-label': `Step ${index + 1}` })}>
       <Field
         label={`Link ${index + 1}`}
         multiline
