@@ -90,28 +90,28 @@ function installWatch() {
           requestAnimationFrame(() => requestIdleCallback(resume, { timeout: 250 })),
         );
       }
-      const controls = [
-        ...document.querySelectorAll(
-          '#root :is(button, [role=button], [role=radio], [role=checkbox], [role=switch])',
-        ),
-      ]
-        .filter(
-          (control) =>
-            control.checkVisibility({ visibilityProperty: true }) && !control.closest('[inert]'),
-        )
-        .map((control) => ({
-          role: control.role ?? 'button',
-          name: control.ariaLabel,
-          isChecked: control.ariaChecked,
-          isEnabled: control.ariaDisabled !== 'true',
-        }));
-      const focus = document.activeElement.ariaLabel;
+      const shown = (selector) =>
+        [...document.querySelectorAll(`#root :is(${selector})`)].filter(
+          (element) =>
+            element.checkVisibility({ visibilityProperty: true }) && !element.closest('[inert]'),
+        );
+      // Further down, a list goes on mounting rows in its own time.
+      const isAboveFold = (element) => element.getBoundingClientRect().top < innerHeight;
+      const describe = (control) => ({
+        role: control.role ?? 'button',
+        name: control.ariaLabel,
+        isChecked: control.ariaChecked,
+        isEnabled: control.ariaDisabled !== 'true',
+      });
+      const controls = shown('button, [role=button], [role=radio], [role=checkbox], [role=switch]');
       return {
-        touches,
-        controls,
-        focus,
+        allControls: controls.map(describe),
+        controls: controls.filter(isAboveFold).map(describe),
+        focus: document.activeElement.ariaLabel,
         effects,
-        text: document.body.innerText,
+        text: shown('[dir=auto]')
+          .filter(isAboveFold)
+          .map((text) => text.textContent),
         secrets: { ...localStorage },
       };
     },
@@ -143,10 +143,11 @@ class DoubleTapper extends BrowserApp {
     const send = (type, touchPoints) =>
       this.devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: time / 1000 });
     await Promise.all([send('touchStart', [point]), send('touchEnd', [])]);
-    const { touches: _, ...state } = await this.page.evaluate(
+    const { allControls, ...state } = await this.page.evaluate(
       (count) => window.watch.state(count),
       touches,
     );
+    this.seen.push(...allControls.filter(({ isEnabled }) => isEnabled));
     return state;
   }
 
@@ -155,7 +156,6 @@ class DoubleTapper extends BrowserApp {
     this.pressed.push({ role, name: label });
     const time = Date.now();
     const afterOne = await this.touch({ x, y }, time);
-    this.seen.push(...afterOne.controls.filter(({ isEnabled }) => isEnabled));
     if (REPEATS.test(label)) return;
 
     const nearby = { x: x + this.random(13) - 6, y: y + this.random(13) - 6 };
