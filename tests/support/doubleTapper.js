@@ -20,8 +20,8 @@ function shiftDate(by) {
 function installWatch() {
   // Counted in frames and timers, not milliseconds, so that a busy machine changes nothing.
   const QUIET_FRAMES = 2;
-  // A list adds its next rows after 50 ms, and once the page is idle.
-  const SHORT_MS = 50;
+  // A list hears 100 ms late that a scroll has ended, then adds rows once the page is idle.
+  const SHORT_MS = 100;
   const effects = [];
   let [quietFrames, unanswered, touches] = [0, 0, 0];
   const stir = () => (quietFrames = 0);
@@ -95,8 +95,6 @@ function installWatch() {
           (element) =>
             element.checkVisibility({ visibilityProperty: true }) && !element.closest('[inert]'),
         );
-      // Further down, a list goes on mounting rows in its own time.
-      const isAboveFold = (element) => element.getBoundingClientRect().top < innerHeight;
       const describe = (control) => ({
         role: control.role ?? 'button',
         name: control.ariaLabel,
@@ -105,13 +103,10 @@ function installWatch() {
       });
       const controls = shown('button, [role=button], [role=radio], [role=checkbox], [role=switch]');
       return {
-        allControls: controls.map(describe),
-        controls: controls.filter(isAboveFold).map(describe),
+        controls: controls.map(describe),
         focus: document.activeElement.ariaLabel,
         effects,
-        text: shown('[dir=auto]')
-          .filter(isAboveFold)
-          .map((text) => text.textContent),
+        text: shown('[dir=auto]').map((text) => text.textContent),
         secrets: { ...localStorage },
       };
     },
@@ -143,11 +138,8 @@ class DoubleTapper extends BrowserApp {
     const send = (type, touchPoints) =>
       this.devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: time / 1000 });
     await Promise.all([send('touchStart', [point]), send('touchEnd', [])]);
-    const { allControls, ...state } = await this.page.evaluate(
-      (count) => window.watch.state(count),
-      touches,
-    );
-    this.seen.push(...allControls.filter(({ isEnabled }) => isEnabled));
+    const state = await this.page.evaluate((count) => window.watch.state(count), touches);
+    this.seen.push(...state.controls.filter(({ isEnabled }) => isEnabled));
     return state;
   }
 
