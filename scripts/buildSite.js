@@ -3,7 +3,8 @@ const { addLaunchHints } = require('./launchHints');
 const { installIfMissing, ROOT, run } = require('./run');
 
 /** Exports the site as it is published. Resolves to its folder. */
-async function buildSite(folder = path.join(ROOT, 'dist')) {
+async function buildSite() {
+  const folder = path.join(ROOT, 'dist');
   installIfMissing();
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', folder]);
   addLaunchHints(folder);

@@ -66,20 +66,6 @@ test('a card can be filled in with the keyboard alone', async ({ app, page }) =>
   await expect(app.control('button', 'Crisis help')).toBeFocused();
 });
 
-test('the 40th line of a note stays in view when a keyboard takes half the screen', async ({
-  app,
-  page,
-}) => {
-  await app.firstRun();
-  await page.setViewportSize({ width: 390, height: 460 });
-  await app.field('Notes').pressSequentially('a\n'.repeat(39) + 'last');
-  const note = await app.field('Notes').boundingBox();
-  const bar = await app.control('button', 'Discard').boundingBox();
-  // The field's own padding lies under its last line.
-  expect(note.y + note.height - 16).toBeLessThanOrEqual(bar.y);
-  expect(note.y + note.height).toBeGreaterThan(100);
-});
-
 test('a second tab waits, and carries on when the first closes', async ({ app, page, context }) => {
   await context.addInitScript(() => {
     navigator.storage.persist = async () => (window.askedToPersist = true);

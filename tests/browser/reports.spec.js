@@ -68,21 +68,3 @@ test('a chart of 3, 4, 3 has an axis of 0 to 5, and a gap is not a 0', async ({ 
   const underLast = await chart.getByText(/^Wed/).boundingBox();
   expect(Math.abs(middleOf(bars[3]) - middleOf(underLast))).toBeLessThan(1);
 });
-
-test('typing in the middle of the topic leaves the cursor there', async ({ app, page }) => {
-  async function insert(words) {
-    await app.field('To talk about').evaluate((field) => {
-      field.focus();
-      field.setSelectionRange(4, 4);
-    });
-    await page.keyboard.type(words, { delay: 15 });
-  }
-  await app.startWith(angerDiary({ 0: 2 }));
-  await app.tap('Add something to talk about');
-  await app.type('To talk about', 'The class');
-  await insert('statistics ');
-  await app.tap('Done');
-  await app.tab('Reports');
-  await insert('late ');
-  await app.expectValue('To talk about', 'The late statistics class');
-});

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useContext, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { isAnswered, UNANSWERED, withActed } from '../../domain/card/answerRules';
 import {
   AMOUNT_RULE,
@@ -8,10 +8,11 @@ import {
   numberProblem,
   type NumberRule,
 } from '../../domain/card/typedNumbers';
-import { kindColors, SMALL_PHONE_WIDTH, space } from '../../lib/theme';
+import { kindColors, space } from '../../lib/theme';
 import type { CardLine } from '../../types/card';
 import type { Answer } from '../../types/diary';
 import { Message } from '../ui/Message';
+import { IsSmallPhone } from '../ui/Page';
 import { CountStepper } from './CountStepper';
 import { LineName } from './LineName';
 import { NumberField } from './NumberField';
@@ -84,7 +85,7 @@ function controlsFor(props: Props, isSmallPhone: boolean): ReactElement | null {
 /** One item of the editor: its name, Clear, and its scale. */
 export function AnswerRow(props: Props) {
   const { line, answer, mistyped, onAnswer } = props;
-  const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
+  const isSmallPhone = useContext(IsSmallPhone);
   const brokenRule = mistyped === undefined ? null : NUMBER_RULES[line.kind];
   const isClearable = isAnswered(answer) || brokenRule !== null;
   return (

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-native';
 import { readNumber, type NumberRule } from '../../domain/card/typedNumbers';
 import { SHORT_ENTRY_MAX } from '../../lib/limits';
-import { colors, radius, TOUCH_SIZE, typeScale } from '../../lib/theme';
+import { TOUCH_SIZE, typeScale } from '../../lib/theme';
+import { FIELD_PROPS, fieldFrame } from '../ui/fieldFrame';
 
 interface Props {
   rule: NumberRule;
@@ -23,20 +24,18 @@ export function NumberField({ rule, label, number, mistyped, placeholder, style,
       aria-label={rule.fieldName(label)}
       inputMode={rule.isWhole ? 'numeric' : 'decimal'}
       returnKeyType="done"
-      autoComplete="off"
-      importantForAutofill="no"
-      keyboardAppearance="dark"
+      {...FIELD_PROPS}
       maxLength={SHORT_ENTRY_MAX}
       placeholder={placeholder}
-      placeholderTextColor={colors.secondary}
       value={text}
       onChangeText={(entered) => {
         setTyped(entered);
         onType(entered);
       }}
       style={[
+        fieldFrame.resting,
         styles.field,
-        mistyped !== undefined && styles.refused,
+        mistyped !== undefined && fieldFrame.refused,
         text === '' && styles.empty,
         style,
       ]}
@@ -45,16 +44,6 @@ export function NumberField({ rule, label, number, mistyped, placeholder, style,
 }
 
 const styles = StyleSheet.create({
-  field: {
-    ...typeScale.row,
-    minHeight: TOUCH_SIZE,
-    textAlign: 'center',
-    color: colors.text,
-    backgroundColor: colors.input,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.input,
-  },
+  field: { ...typeScale.row, minHeight: TOUCH_SIZE, textAlign: 'center' },
   empty: { fontWeight: '400' },
-  refused: { borderColor: colors.coral },
 });

@@ -1,14 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { isAnswered, skillAnswer, UNANSWERED } from '../../domain/card/answerRules';
 import { wordAnswer } from '../../domain/card/answerWording';
 import { lineHint } from '../../domain/card/cardWording';
 import { describeSkill } from '../../domain/card/skillDescriptions';
-import { colors, radius, SMALL_PHONE_WIDTH, space, TOUCH_SIZE } from '../../lib/theme';
+import { colors, radius, space, TOUCH_SIZE } from '../../lib/theme';
 import type { CardLine } from '../../types/card';
 import type { Answer } from '../../types/diary';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { choiceKeyProps } from '../ui/keyboardAccess';
+import { IsSmallPhone } from '../ui/Page';
 import { SelectionFill } from '../ui/SelectionFill';
 import { Tap } from '../ui/Tap';
 
@@ -31,7 +33,7 @@ export function SkillTile({
   onToggleRating,
 }: Props) {
   const isChecked = isAnswered(answer);
-  const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
+  const isSmallPhone = useContext(IsSmallPhone);
   const details = [lineHint(line), isDescribed && describeSkill(line)].filter(Boolean).join(' · ');
   return (
     <View style={styles.tile}>

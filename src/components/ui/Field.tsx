@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { characterCount, farPast, formatNumber, storableText } from '../../lib/text';
-import { colors, radius, space } from '../../lib/theme';
+import { space } from '../../lib/theme';
 import { AppText } from './AppText';
+import { FIELD_PROPS, fieldFrame } from './fieldFrame';
 import { layout } from './layout';
 import { Message } from './Message';
+import { TextArea, type TextAreaProps } from './TextArea';
 
 /** Any smaller, and Safari zooms the page when the field is tapped. */
 const FONT_SIZE = 16;
@@ -12,9 +14,8 @@ const COUNTER_FROM = 0.9;
 /** The platform cuts a paste this much later, so a cut one is always refused, never kept in part. */
 const CUT_MARGIN = 100;
 
-interface Props extends Omit<TextInputProps, 'maxLength'> {
+interface Props extends Omit<TextAreaProps, 'maxLength'> {
   label: string;
-  value: string;
   /** Gets only text that can be stored. */
   onChangeText: (text: string) => void;
   /** False when a heading or the row already shows the label. */
@@ -34,6 +35,7 @@ export function Field({
   ...input
 }: Props) {
   const [refusedAt, setRefusedAt] = useState<string | null>(null);
+  const Input = input.multiline ? TextArea : TextInput;
   const text = input.value;
   const isNearLimit = text.length >= limit * COUNTER_FROM;
   const longest = Math.max(farPast(limit), text.length);
@@ -54,19 +56,14 @@ export function Field({
           {label}
         </AppText>
       )}
-      <TextInput
+      <Input
         aria-label={label}
-        autoComplete="off"
-        importantForAutofill="no"
-        keyboardAppearance="dark"
-        // A field that grows, and never scrolls itself, lets the page keep the cursor in view.
-        scrollEnabled={!input.multiline}
-        placeholderTextColor={colors.secondary}
-        selectionColor={colors.accent}
+        {...FIELD_PROPS}
         style={[
+          fieldFrame.resting,
           styles.input,
           input.multiline && styles.manyLines,
-          Boolean(problem) && styles.refused,
+          Boolean(problem) && fieldFrame.refused,
           style,
         ]}
         maxLength={longest + CUT_MARGIN}
@@ -84,18 +81,12 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: 48,
-    minWidth: 0,
-    paddingHorizontal: space.lg,
-    fontSize: FONT_SIZE,
-    color: colors.text,
-    backgroundColor: colors.input,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.input,
+  input: { minHeight: 48, minWidth: 0, paddingHorizontal: space.lg, fontSize: FONT_SIZE },
+  manyLines: {
+    minHeight: 88,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    textAlignVertical: 'top',
   },
-  manyLines: { minHeight: 88, paddingTop: 11, paddingBottom: 11, textAlignVertical: 'top' },
-  refused: { borderColor: colors.coral },
   counter: { textAlign: 'right' },
 });

@@ -9,6 +9,9 @@ import { AboveKeyboard } from './softKeyboard';
 /** Drawn between a page's content and its bottom bar, where it covers nothing and moves neither. */
 export const PageNotice = createContext<ReactNode>(null);
 
+/** A context, so that a keyboard that resizes the window does not redraw every row. */
+export const IsSmallPhone = createContext(false);
+
 interface Props {
   /** These two stay in place while the content scrolls. */
   top?: ReactNode;
@@ -28,6 +31,7 @@ export function Page(props: Props) {
   const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
   const notice = useContext(PageNotice);
   const [barHeight, setBarHeight] = useState(0);
+  const content = <IsSmallPhone value={isSmallPhone}>{children}</IsSmallPhone>;
   return (
     <View
       style={[
@@ -48,10 +52,10 @@ export function Page(props: Props) {
           contentContainerStyle={[layout.column, styles.content]}
           keyboardShouldPersistTaps="handled"
         >
-          {children}
+          {content}
         </FormScroll>
       ) : (
-        children
+        content
       )}
       <AboveKeyboard onHeight={setBarHeight}>
         {notice}

@@ -32,5 +32,5 @@ export function Topic() {
 const styles = StyleSheet.create({
   // As tall without Clear, or the first letter would move the field.
   header: { minHeight: TOUCH_SIZE, marginTop: -space.sm },
-  text: { minHeight: 48, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
+  text: { minHeight: 48 },
 });
