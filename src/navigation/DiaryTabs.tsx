@@ -19,6 +19,8 @@ import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const TAB_BAR_HEIGHT = 56;
+/** Or the bar "slides in" from where it already is, redrawn in every frame of the launch. */
+const SHOWN_AT_ONCE = { show: { animation: 'timing', config: { duration: 0 } } } as const;
 
 const ICONS: Record<TabName, IconName> = {
   Today: 'edit',
@@ -87,6 +89,7 @@ export const DiaryTabs = memo(function DiaryTabs({ firstTab, onTab }: Props) {
           tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
           tabBarAllowFontScaling: false,
           tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+          tabBarVisibilityAnimationConfig: SHOWN_AT_ONCE,
           tabBarIcon: ({ focused }) => <TabSymbol icon={ICONS[name]} isOpen={focused} />,
         })}
       >

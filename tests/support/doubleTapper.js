@@ -20,8 +20,8 @@ function shiftDate(by) {
 function installWatch() {
   // Counted in frames and timers, not milliseconds, so that a busy machine changes nothing.
   const QUIET_FRAMES = 2;
-  // A list hears 100 ms late that a scroll has ended, then adds rows once the page is idle.
-  const SHORT_MS = 100;
+  // A list adds its next rows after 50 ms, and once the page is idle.
+  const SHORT_MS = 50;
   const effects = [];
   let [quietFrames, unanswered, touches] = [0, 0, 0];
   const stir = () => (quietFrames = 0);
@@ -51,7 +51,9 @@ function installWatch() {
     }
   };
 
-  const { setTimeout, clearTimeout, requestIdleCallback } = window;
+  const { setTimeout, clearTimeout, requestAnimationFrame, requestIdleCallback } = window;
+  // An animation can run unseen, and a list adds no rows until it has ended.
+  window.requestAnimationFrame = (work) => requestAnimationFrame((time) => stir(work(time)));
   const shortTimers = new Set();
   window.setTimeout = (work, delay = 0, ...rest) => {
     const fire = () => {
