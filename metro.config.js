@@ -34,5 +34,7 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 config.transformer.minifierPath = require.resolve('./scripts/minify');
+// The minifier renames them anyway. Metro's own pass takes a sixth of a cold build.
+config.transformer.unstable_disableNormalizePseudoGlobals = true;
 
 module.exports = config;
