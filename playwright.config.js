@@ -4,6 +4,8 @@ const { PHONE } = require('./tests/support/browserApp');
 
 module.exports = defineConfig({
   testDir: 'tests/browser',
+  // The tours run one after another. Started last, they would leave the other worker idle.
+  projects: [{ testMatch: 'tours.spec.js' }, { testIgnore: 'tours.spec.js' }],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
