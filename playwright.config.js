@@ -12,5 +12,10 @@ module.exports = defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, actionTimeout: 15_000, serviceWorkers: 'block', launchOptions: launchOptions() },
+  use: {
+    ...PHONE,
+    actionTimeout: 15_000,
+    serviceWorkers: 'block',
+    launchOptions: launchOptions({ prefersShell: true }),
+  },
 });

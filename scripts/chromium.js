@@ -2,7 +2,9 @@ const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { run } = require('./run');
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+/** The same engine with no browser around it. Tests take it first, and the benchmark last. */
+const SHELL = 'chromium-headless-shell';
 
 // The first two draw an address bar for every test, at a quarter of its time. This list replaces
 // Playwright's own, so the rest repeat those of its entries that matter here.
@@ -20,9 +22,9 @@ const UNUSED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-function findChromium() {
+function findChromium(known = [...BROWSERS, SHELL]) {
   if (process.env.CHROMIUM && existsSync(process.env.CHROMIUM)) return process.env.CHROMIUM;
-  const names = process.env.CHROMIUM ? [process.env.CHROMIUM] : NAMES;
+  const names = process.env.CHROMIUM ? [process.env.CHROMIUM] : known;
   const folders = process.env.PATH.split(path.delimiter);
   const found = names
     .flatMap((name) => folders.map((folder) => path.join(folder, name)))
@@ -43,23 +45,25 @@ function ensureChromium() {
       '-y',
       '-qq',
       '--no-install-recommends',
-      'chromium',
+      SHELL,
       'fonts-liberation',
       'fonts-dejavu-core',
       'fonts-wqy-microhei',
       'fonts-noto-color-emoji',
     ]);
   } else {
-    run('npx', ['playwright', 'install', 'chromium']);
+    run('npx', ['playwright', 'install', '--only-shell', 'chromium']);
   }
 }
 
 /** With no executablePath, Playwright uses the browser that it installed itself. */
-function launchOptions() {
+function launchOptions({ prefersShell = false } = {}) {
   return {
-    executablePath: findChromium(),
+    executablePath: findChromium(prefersShell ? [SHELL, ...BROWSERS] : undefined),
     args: ['--disable-quic', `--disable-features=${UNUSED_FEATURES}`],
   };
 }
 
 module.exports = { ensureChromium, launchOptions };
+
+if (require.main === module) ensureChromium();

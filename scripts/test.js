@@ -1,13 +1,14 @@
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
-const { ensureChromium } = require('./chromium');
+const { availableParallelism } = require('node:os');
 const { installIfMissing, ROOT } = require('./run');
+
+const HALF_THE_CORES = Math.ceil(availableParallelism() / 2);
 
 /** The lanes run side by side, and each runs its scripts in order. */
 const LANES = [
-  ['build:web', 'test:browser'],
-  // Half the cores, since the other lane has the rest.
-  ['test:quick -- --maxWorkers=50%'],
+  [`build:web -- --max-workers=${HALF_THE_CORES}`, 'test:browser'],
+  [`test:quick -- --maxWorkers=${HALF_THE_CORES}`],
 ];
 
 /** Prints the script's output in one piece, once it has ended. */
@@ -31,7 +32,6 @@ async function firstFailure(scripts) {
 
 async function main() {
   installIfMissing();
-  ensureChromium();
   console.log(`Running ${LANES.flat().join(', ')}. Each prints its output when it ends.`);
   const failures = (await Promise.all(LANES.map(firstFailure))).filter(Boolean);
   console.log(failures.length > 0 ? `\nFailed: ${failures.join(', ')}` : '\nAll passed.');

@@ -20,6 +20,20 @@ function cachedPaths(page) {
   });
 }
 
+/** Chromium's conditions, spelled out: its headless shell finds every page installable. */
+async function expectInstallable(page, devtools) {
+  const { errors, data } = await devtools.send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  const { icons, ...manifest } = JSON.parse(data);
+  expect(manifest).toMatchObject({ name: 'Diary Card', start_url: '/', display: 'standalone' });
+  async function sizeOf(src) {
+    const { width, height } = await createImageBitmap(await (await fetch(src)).blob());
+    return `${width}x${height}`;
+  }
+  for (const { src, sizes } of icons) expect(await page.evaluate(sizeOf, src)).toBe(sizes);
+  expect(icons.map(({ sizes }) => sizes)).toEqual(expect.arrayContaining(['192x192', '512x512']));
+}
+
 /** Gives the site in `folder` a new main script, as a release does, and takes the old one away. */
 function release(folder) {
   const read = (file) => fs.readFileSync(join(folder, file), 'utf8');
@@ -42,9 +56,7 @@ test.describe('with its service worker', () => {
     await new BrowserApp(page, site.url).launch();
     await untilCached(page);
     const devtools = await context.newCDPSession(page);
-    const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
-    // Playwright's profiles are private ones, which no site can be installed from.
-    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+    await expectInstallable(page, devtools);
     await devtools.send('Network.clearBrowserCache');
     await page.close();
     site.close();

@@ -1,7 +1,6 @@
 const { rmSync, writeFileSync } = require('node:fs');
 const { chromium, expect } = require('@playwright/test');
 const initSqlJs = require('sql.js');
-const { launchOptions } = require('../../scripts/chromium');
 const sample = require('../fixtures/four-weeks.json');
 const { BrowserApp, PHONE } = require('../support/browserApp');
 const { test: base } = require('../support/browserTest');
@@ -29,13 +28,12 @@ async function setFreeBytes({ devtools, url }, free) {
 
 // A private context keeps its files in memory, where the quota is not asked for as they grow.
 const test = base.extend({
-  async onDisk({ site }, provide, info) {
-    const options = launchOptions();
+  async onDisk({ site, launchOptions }, provide, info) {
     const context = await chromium.launchPersistentContext(info.outputPath('profile'), {
-      ...options,
+      ...launchOptions,
       ...PHONE,
       serviceWorkers: 'block',
-      args: [...options.args, '--js-flags=--max-old-space-size=512'],
+      args: [...launchOptions.args, '--js-flags=--max-old-space-size=512'],
     });
     await provide(new BrowserApp(context.pages()[0], site.url));
     await context.close();
