@@ -12,7 +12,8 @@ test('a key is painted before the app takes it, and nothing overtakes it', async
     await page.keyboard.insertText(text);
   }
   const stopPainting = () => page.evaluate(() => void (window.requestAnimationFrame = () => {}));
-  await app.startWith(angerDiary({}));
+  // A faked clock would run a frame and the timer after it as one.
+  await app.startWith(angerDiary({}), { now: null });
 
   const statusAtPaint = await note.evaluate(async (field) => {
     field.focus();
@@ -32,7 +33,7 @@ test('a key is painted before the app takes it, and nothing overtakes it', async
 
   await stopPainting();
   await enter(' day');
-  await app.leaveFor(0);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await app.relaunch();
   await app.expectValue('Notes', 'Hard day');
 
