@@ -1,6 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 
-export interface TextAreaProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+export interface TextAreaProps extends TextInputProps {
   value: string;
   onChangeText: (text: string) => void;
 }
