@@ -3,6 +3,19 @@ const { makeCard, TODAY } = require('../support/diaries');
 const { device } = require('../support/fakeDevice');
 
 module.exports = (test) => {
+  test('opening a chain redraws no row of the list behind it', async (app, expect) => {
+    await app.startWith(chainDiary({ links: 1 }));
+    const drawRow = jest.spyOn(require('../../src/components/ui/ListRow'), 'ListRow');
+    await app.tab('Chains');
+    await app.find('button', /^Long night/);
+    expect(drawRow).toHaveBeenCalled();
+    drawRow.mockClear();
+    await app.tap(/^Long night/);
+    await app.expectValue('Link 1', 'Step 1');
+    expect(drawRow).toHaveBeenCalledTimes(0);
+    drawRow.mockRestore();
+  });
+
   test('chain links move, and deleting the change point clears it', async (app, expect) => {
     await app.firstRun();
     await app.tab('Chains');

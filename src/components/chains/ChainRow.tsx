@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { shortTitle } from '../../domain/chains/chainWording';
 import { dateWithYear } from '../../lib/dayLabels';
 import type { ChainListRow } from '../../types/chain';
@@ -11,7 +12,7 @@ interface Props {
   onOpen: (id: string) => void;
 }
 
-export function ChainRow({ row, showsDate = true, onOpen }: Props) {
+export const ChainRow = memo(function ChainRow({ row, showsDate = true, onOpen }: Props) {
   const title = shortTitle(row);
   const facts = [
     showsDate && row.date && dateWithYear(row.date),
@@ -28,4 +29,4 @@ export function ChainRow({ row, showsDate = true, onOpen }: Props) {
       onPress={() => onOpen(row.id)}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { ChainRow } from '../../components/chains/ChainRow';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -12,7 +13,10 @@ import { startChain } from '../../store/chainStore';
 export function ChainListScreen() {
   const navigation = useNavigation();
   const { rows, failure, retry } = useChains('all');
-  const open = (id: string) => navigation.navigate('ChainEditor', { id });
+  const open = useCallback(
+    (id: string) => navigation.navigate('ChainEditor', { id }),
+    [navigation],
+  );
 
   const header = (
     <>
