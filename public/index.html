@@ -17,7 +17,8 @@
       html, body, #root { height: 100%; }
       body { overflow: hidden; background: #0d0d1a; }
       #root { display: flex; }
-      textarea { field-sizing: content; scroll-margin-bottom: 64px; }
+      /* A space left hanging at each line's end would be laid out and painted apart, for every key. */
+      textarea { field-sizing: content; scroll-margin-bottom: 64px; white-space: break-spaces; }
       input:focus, textarea:focus { outline: 2px solid #00B894; outline-offset: -2px; }
       [role='dialog']:focus { outline: none; }
       @media (prefers-reduced-motion: reduce) { * { animation: none !important; } }

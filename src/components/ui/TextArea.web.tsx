@@ -1,25 +1,12 @@
 import { useLayoutEffect, useReducer, useRef } from 'react';
 import { TextInput } from 'react-native';
+import { afterPaint } from './afterPaint';
 import type { TextAreaProps } from './TextArea';
 
-/** Whatever follows a key must find it stored, and a hidden page paints no more. */
-const CANNOT_WAIT = ['keydown', 'click', 'visibilitychange'];
 /** Each key sends these, and React would take each through the whole tree before the paint. */
 const KEY_EVENTS = ['keydown', 'keypress', 'textInput', 'input', 'selectionchange', 'keyup'];
 
 const reportOf = new WeakMap<EventTarget, () => void>();
-
-function afterPaint(work: () => void): void {
-  const waiting = new AbortController();
-  function run() {
-    if (waiting.signal.aborted) return;
-    waiting.abort();
-    work();
-  }
-  for (const type of CANNOT_WAIT)
-    window.addEventListener(type, run, { capture: true, signal: waiting.signal });
-  requestAnimationFrame(() => setTimeout(run));
-}
 
 /** Keeps typing between the browser and the field. Escape still reaches a dialog around it. */
 function keepFromReact(event: Event) {
@@ -32,7 +19,7 @@ function keepFromReact(event: Event) {
 for (const type of KEY_EVENTS) window.addEventListener(type, keepFromReact, { capture: true });
 
 /** As on a phone, a key is painted first and reported then, so it never waits for the app's work. */
-export function TextArea({ value, onChangeText, ...props }: TextAreaProps) {
+export function TextArea({ value, onChangeText, placeholder, ...props }: TextAreaProps) {
   const input = useRef<TextInput & HTMLTextAreaElement>(null);
   const unreported = useRef(0);
   const [, redraw] = useReducer((count: number) => count + 1, 0);
@@ -52,5 +39,8 @@ export function TextArea({ value, onChangeText, ...props }: TextAreaProps) {
     });
   });
 
-  return <TextInput {...props} ref={input} multiline />;
+  // Even a hidden placeholder is styled again for every key.
+  return (
+    <TextInput {...props} ref={input} multiline placeholder={value ? undefined : placeholder} />
+  );
 }
