@@ -35,6 +35,34 @@ test('a quiet day is complete in 9 taps', async ({ app, page }) => {
   );
 });
 
+test('an answer is painted before the app takes it, and nothing overtakes it', async ({
+  app,
+  page,
+}) => {
+  // A faked clock would run a frame and the timer after it as one.
+  await app.startWith(angerDiary({}), { now: null });
+  const statusAtPaint = await app.control('radio', 'Anger, 1').evaluate(async (radio) => {
+    radio.click();
+    await new Promise(requestAnimationFrame);
+    return [radio.ariaChecked, document.body.innerText.includes('Unsaved changes')];
+  });
+  expect(statusAtPaint).toEqual(['true', false]);
+  await app.tap('Clear Anger');
+  await app.find('radio', 'Anger, 1', { checked: false });
+
+  await app.stopPainting();
+  await app.control('radio', 'Anger, 2').dispatchEvent('click');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await app.relaunch();
+  await app.expectAnswer('Anger', 2);
+
+  await app.stopPainting();
+  await app.control('radio', 'Anger, 3').dispatchEvent('click');
+  await app.control('radio', 'Anger, 4').dispatchEvent('click');
+  await app.control('button', 'Complete').dispatchEvent('click');
+  await app.expectStored('Anger', '4');
+});
+
 test('a card can be filled in with the keyboard alone', async ({ app, page }) => {
   const press = async (...keys) => {
     for (const key of keys) await page.keyboard.press(key);

@@ -11,7 +11,6 @@ test('a key is painted before the app takes it, and nothing overtakes it', async
     await note.focus();
     await page.keyboard.insertText(text);
   }
-  const stopPainting = () => page.evaluate(() => void (window.requestAnimationFrame = () => {}));
   // A faked clock would run a frame and the timer after it as one.
   await app.startWith(angerDiary({}), { now: null });
 
@@ -31,13 +30,13 @@ test('a key is painted before the app takes it, and nothing overtakes it', async
     await app.expectValue('Notes', 'Hard');
   }
 
-  await stopPainting();
+  await app.stopPainting();
   await enter(' day');
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await app.relaunch();
   await app.expectValue('Notes', 'Hard day');
 
-  await stopPainting();
+  await app.stopPainting();
   await enter('!');
   await app.control('button', 'Complete').dispatchEvent('click');
   await app.find('button', 'Edit');

@@ -37,6 +37,17 @@ module.exports = (test) => {
     await app.expectAnswer('Suicide', 2);
   });
 
+  test('a changed rating draws its two radios and no other', async (app, expect) => {
+    await app.startWith(angerDiary({}));
+    await app.answer('Anger', 2);
+    // A radio that is drawn again gets new props.
+    const drawn = () => app.controls('radio', /^Anger/).map((radio) => radio.props);
+    const before = drawn();
+    await app.answer('Anger', 4);
+    const redrawn = drawn().filter((props) => !before.includes(props));
+    expect(redrawn.map((props) => props.children)).toEqual(['2', '4']);
+  });
+
   test('a draft saved at 23:58 stays under the cursor past midnight', async (app) => {
     await app.startWith(angerDiary({}), { now: '2027-01-07T04:58:00Z' });
     await app.type('Notes', 'Half a');

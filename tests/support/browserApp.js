@@ -39,6 +39,11 @@ class BrowserApp extends AppSteps {
     await this.page.reload();
   }
 
+  /** Until the next launch, no frame comes for work that waits on one. */
+  stopPainting() {
+    return this.page.evaluate(() => void (window.requestAnimationFrame = () => {}));
+  }
+
   control(role, name, state = {}) {
     return this.page.getByRole(role, { name, exact: true, ...state });
   }

@@ -1,10 +1,10 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { AnswerRow } from '../../components/card/AnswerRow';
 import { withTyped } from '../../domain/card/cardForm';
 import { useAnswer } from '../../hooks/useAnswer';
 import { answerItem, editCard, useCardStore } from '../../store/cardStore';
 import type { CardLine } from '../../types/card';
-import type { Day } from '../../types/diary';
+import type { Answer, Day } from '../../types/diary';
 
 /** Flat, so that memo sees an unchanged line after a save. */
 interface Props extends CardLine {
@@ -16,12 +16,13 @@ export const LiveRow = memo(function LiveRow({ date, ...line }: Props) {
   const { itemId } = line;
   const answer = useAnswer(date, itemId);
   const mistyped = useCardStore((state) => state.open[date]?.form.mistyped?.[itemId]);
+  const onAnswer = useCallback((next: Answer) => answerItem(date, itemId, next), [date, itemId]);
   return (
     <AnswerRow
       line={line}
       answer={answer}
       mistyped={mistyped}
-      onAnswer={(next) => answerItem(date, itemId, next)}
+      onAnswer={onAnswer}
       onType={(rule, text) => editCard(date, (form) => withTyped(form, itemId, rule, text))}
     />
   );
