@@ -8,7 +8,7 @@ import {
   numberProblem,
   type NumberRule,
 } from '../../domain/card/typedNumbers';
-import { kindColors, space } from '../../lib/theme';
+import { space } from '../../lib/theme';
 import type { CardLine } from '../../types/card';
 import type { Answer } from '../../types/diary';
 import { Message } from '../ui/Message';
@@ -35,7 +35,7 @@ function controlsFor(props: Props, isSmallPhone: boolean): ReactElement | null {
     onAnswer,
     onType,
   } = props;
-  const scale = { name: label, answer, color: kindColors[kind], onChoose: onAnswer };
+  const scale = { name: label, answer, kind, onChoose: onAnswer };
   switch (kind) {
     case 'emotion':
     case 'urge':

@@ -1,8 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { sameAnswer } from '../../domain/card/answerRules';
-import type { ColorName } from '../../lib/theme';
-import type { Answer } from '../../types/diary';
+import type { Answer, ItemKind } from '../../types/diary';
 import { afterPaint } from '../ui/afterPaint';
 import { ScaleRadio } from './ScaleRadio';
 import type { Cell } from './scaleCells';
@@ -11,13 +10,13 @@ interface Props {
   name: string;
   cells: Cell[];
   answer: Answer;
-  color: ColorName;
+  kind: ItemKind;
   style?: StyleProp<ViewStyle>;
   onChoose: (answer: Answer) => void;
 }
 
 /** A row of radios. A tapped one shows as chosen before the rest of the card hears of it. */
-export function Scale({ name, cells, answer, color, style, onChoose }: Props) {
+export function Scale({ name, cells, answer, kind, style, onChoose }: Props) {
   const [unreported, setUnreported] = useState<Cell | null>(null);
   const answered = cells.find((cell) => sameAnswer(cell.answer, answer));
   const choose = useCallback(
@@ -36,7 +35,7 @@ export function Scale({ name, cells, answer, color, style, onChoose }: Props) {
         <ScaleRadio
           key={cell.title}
           name={name}
-          color={color}
+          kind={kind}
           cell={cell}
           isChosen={cell === (unreported ?? answered)}
           isTabStop={cell === (answered ?? cells[0])}

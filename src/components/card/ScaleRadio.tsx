@@ -7,14 +7,14 @@ import {
   radius,
   TOUCH_SIZE,
   typeScale,
-  type ColorName,
 } from '../../lib/theme';
+import type { ItemKind } from '../../types/diary';
 import { choiceKeyProps } from '../ui/keyboardAccess';
 import type { Cell } from './scaleCells';
 
 interface Props {
   name: string;
-  color: ColorName;
+  kind: ItemKind;
   cell: Cell;
   isChosen: boolean;
   isTabStop: boolean;
@@ -25,7 +25,7 @@ interface Props {
 
 /** A card can hold hundreds, so each is one bare Text, and a tap redraws only those it changes. */
 export const ScaleRadio = memo(function ScaleRadio(props: Props) {
-  const { name, color, cell, isChosen, isTabStop, isFirst, isLast, onChoose } = props;
+  const { name, kind, cell, isChosen, isTabStop, isFirst, isLast, onChoose } = props;
   const [isPressed, setIsPressed] = useState(false);
   return (
     <Text
@@ -42,7 +42,7 @@ export const ScaleRadio = memo(function ScaleRadio(props: Props) {
         styles.cell,
         isFirst && styles.first,
         isLast && styles.last,
-        isChosen && [fills[color], cell.isQuiet && styles.quiet],
+        isChosen && [fills[kind], cell.isQuiet && styles.quiet],
         isPressed && styles.pressed,
       ]}
       {...choiceKeyProps(isTabStop)}
@@ -58,8 +58,8 @@ const PADDING = (TOUCH_SIZE - LINE_HEIGHT) / 2;
 
 const fills = StyleSheet.create(
   Object.fromEntries(
-    Object.values(kindColors).map((name) => [
-      name,
+    Object.entries(kindColors).map(([kind, name]) => [
+      kind,
       { color: colors.onAccent, backgroundColor: colors[name], borderBottomColor: colors[name] },
     ]),
   ),

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { skillAnswer } from '../../domain/card/answerRules';
 import { USEFULNESS_SCALE, wordScale } from '../../domain/card/answerWording';
-import { kindColors, space, TOUCH_SIZE } from '../../lib/theme';
+import { space, TOUCH_SIZE } from '../../lib/theme';
 import type { Answer } from '../../types/diary';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -39,7 +39,7 @@ export function Usefulness({ label, answer, onAnswer }: Props) {
         name={label}
         cells={USEFULNESS_CELLS}
         answer={answer}
-        color={kindColors.skill}
+        kind="skill"
         onChoose={onAnswer}
       />
     </View>
